@@ -1,0 +1,4 @@
+/** Every key that the app keeps in AsyncStorage. */
+export const storeKeys = {
+  settings: 'duskstride.settings',
+} as const;

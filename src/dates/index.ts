@@ -1,0 +1,4 @@
+export * from './days';
+export * from './times';
+export * from './types';
+export * from './zones';

@@ -1,0 +1,20 @@
+import * as z from 'zod';
+import { dateTimeField, dayField, idField, nameField, shortTextField } from '../validation/fields';
+import { problem } from '../validation/problems';
+
+export const indicatorSchema = z.object({
+  id: idField,
+  name: nameField,
+  unit: shortTextField,
+  createdAt: dateTimeField,
+});
+
+export const indicatorValueSchema = z.object({
+  id: idField,
+  indicatorId: idField,
+  date: dayField,
+  value: z.number(problem('notANumber')),
+});
+
+export type Indicator = z.infer<typeof indicatorSchema>;
+export type IndicatorValue = z.infer<typeof indicatorValueSchema>;

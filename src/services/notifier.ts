@@ -1,0 +1,6 @@
+export type NotificationPermission = 'granted' | 'denied' | 'undetermined';
+
+export interface Notifier {
+  requestPermission(): Promise<NotificationPermission>;
+  getPermission(): Promise<NotificationPermission>;
+}

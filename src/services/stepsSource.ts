@@ -1,0 +1,6 @@
+export interface StepsSource {
+  isAvailable(): Promise<boolean>;
+  /** HealthKit never tells whether reading was allowed, so there is no answer. */
+  requestPermission(): Promise<void>;
+  getTodaySteps(): Promise<number | null>;
+}

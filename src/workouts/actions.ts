@@ -1,0 +1,56 @@
+import type { Undo } from '../database/types';
+import { todayAt } from '../dates';
+import type { Core } from '../startup/types';
+import { buildWorkout, reviseWorkout } from './buildWorkout';
+import { workoutTable } from './storage';
+import type { Workout, WorkoutDraft } from './types';
+
+/** Adds a workout, or rewrites the one with this id. */
+export const saveWorkout = (core: Core, draft: WorkoutDraft, id?: string): Promise<Workout> =>
+  core.database.write(async (sql) => {
+    const workout = buildWorkout(core, draft, id === undefined ? null : await workoutTable.find(sql, id));
+    await workoutTable.save(sql, [workout]);
+    return workout;
+  });
+
+/** Resolves to the workout as it was, or to null when it has been deleted since. */
+const changeWorkout = (core: Core, id: string, changes: Partial<WorkoutDraft>): Promise<Workout | null> =>
+  core.database.write(async (sql) => {
+    const stored = await workoutTable.find(sql, id);
+    if (stored) {
+      await workoutTable.save(sql, [reviseWorkout(core, stored, changes)]);
+    }
+    return stored;
+  });
+
+/** Its undo puts back only the date, status and reminder, so that edits made since are kept. */
+async function changePlan(core: Core, id: string, changes: Partial<WorkoutDraft>): Promise<Undo> {
+  const before = await changeWorkout(core, id, changes);
+  return async () =>
+    before &&
+    changeWorkout(core, id, {
+      date: before.date,
+      status: before.status,
+      wantsReminder: before.reminderAt !== null,
+    });
+}
+
+export const markWorkoutDone = (core: Core, id: string): Promise<Undo> => changePlan(core, id, { status: 'done' });
+
+export const moveWorkoutToToday = (core: Core, id: string): Promise<Undo> =>
+  changePlan(core, id, { date: todayAt(core.services.readClock()) });
+
+export const deleteWorkout = (core: Core, id: string): Promise<void> =>
+  core.database.write((sql) => workoutTable.remove(sql, [id]));
+
+const LATER_PLANS = "WHERE templateId = ? AND date > ? AND status = 'planned'";
+
+/** How many plans from the same template come after this plan. */
+export const countLaterPlans = async (core: Core, { status, templateId, date }: Workout): Promise<number> =>
+  status === 'planned' ? core.database.read((sql) => workoutTable.count(sql, LATER_PLANS, [templateId, date])) : 0;
+
+export const deleteWorkoutAndLaterPlans = (core: Core, { id, templateId, date }: Workout): Promise<void> =>
+  core.database.write(async (sql) => {
+    await sql.run(`DELETE FROM Workout ${LATER_PLANS}`, [templateId, date]);
+    await workoutTable.remove(sql, [id]);
+  });

@@ -1,0 +1,3 @@
+import type { WidgetBridge } from '../src/services/widgetBridge';
+
+export const createFakeWidget = (): WidgetBridge => ({ publish: async () => undefined });
