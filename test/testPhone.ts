@@ -1,5 +1,6 @@
 import Sqlite from 'better-sqlite3';
 import { createRecordingAnalytics } from '../dev/standIns/recordingAnalytics';
+import { createLinkInbox } from '../src/services/linkInbox';
 import { startCore } from '../src/startup/startCore';
 import { createFakeFiles } from './fakeFiles';
 import { createFakeNotifier } from './fakeNotifier';
@@ -39,6 +40,7 @@ export function createTestPhone({
     readPhoneConventions: () => ({ ...conventions }),
     createId: () => `id-${++lastId}`,
     hapticTick: () => undefined,
+    links: createLinkInbox(),
     notifier: createFakeNotifier(() => clock.now),
     steps: createFakeSteps(),
     analytics: createRecordingAnalytics(),

@@ -48,6 +48,13 @@ export const spacing = { tight: 4, small: 8, medium: 12, gutter: 16, large: 24 }
 /** The smallest side of anything that can be tapped. */
 export const TOUCH_TARGET = 44;
 
+export const HEADER_HEIGHT = 56;
+
+export const PRESSED_OPACITY = 0.6;
+
+/** Under whatever floats above a screen. */
+export const FLOATING_SHADOW = '0 6px 20px rgba(0, 0, 0, 0.6)';
+
 /** Content keeps a phone's proportions on a tablet. */
 export const MAX_CONTENT_WIDTH = 720;
 
@@ -73,6 +80,8 @@ export const surfaces = {
 
 export const layouts = {
   row: { flexDirection: 'row', alignItems: 'center' },
+  wrappingRow: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.small },
+  fill: { flex: 1 },
   centered: { alignItems: 'center', justifyContent: 'center' },
   column: { width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center' },
   cover: { position: 'absolute', top: 0, right: 0, bottom: 0, left: 0 },

@@ -5,6 +5,7 @@ import type { Day, Moment, TimeOfDay } from '../dates';
 import type { Conventions } from '../i18n/languages';
 import type { Files } from './files';
 import type { KeyValueStore } from './keyValueStore';
+import type { LinkInbox } from './linkInbox';
 import type { Notifier } from './notifier';
 import type { StepsSource } from './stepsSource';
 import type { WidgetBridge } from './widgetBridge';
@@ -27,6 +28,7 @@ export interface Services {
   readPhoneConventions(): Conventions;
   createId(): string;
   hapticTick(): void;
+  links: LinkInbox;
   notifier: Notifier;
   steps: StepsSource;
   analytics: Analytics;

@@ -1,0 +1,6 @@
+import './src/dates/zonePolyfill';
+import { registerRootComponent } from 'expo';
+import App from './App';
+import { phoneServices } from './src/services/phone';
+
+registerRootComponent(() => <App services={phoneServices} />);

@@ -1,0 +1,3 @@
+export * from './dialog';
+export * from './modalLayers';
+export * from './toast';

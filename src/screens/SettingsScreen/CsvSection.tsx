@@ -1,0 +1,5 @@
+import type { FC } from 'react';
+
+const CsvSection: FC = () => null;
+
+export default CsvSection;

@@ -1,0 +1,5 @@
+import type { FC } from 'react';
+
+const ReminderSection: FC = () => null;
+
+export default ReminderSection;

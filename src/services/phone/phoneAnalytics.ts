@@ -1,0 +1,3 @@
+import type { Analytics } from '../../analytics/types';
+
+export const phoneAnalytics = {} as Analytics;

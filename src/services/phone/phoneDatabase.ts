@@ -1,0 +1,3 @@
+import { basicServices } from './basics';
+
+export const connectPhoneDatabase = basicServices.connectDatabase;

@@ -1,0 +1,3 @@
+import type { StepsSource } from '../stepsSource';
+
+export const phoneSteps = {} as StepsSource;

@@ -1,0 +1,3 @@
+import type { WidgetBridge } from '../widgetBridge';
+
+export const phoneWidget = {} as WidgetBridge;
