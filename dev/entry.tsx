@@ -1,0 +1,24 @@
+import '@expo/metro-runtime';
+import './preview.css';
+import iconFont from '@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf';
+import { registerRootComponent } from 'expo';
+import { loadAsync } from 'expo-font';
+import App from '../App';
+import Panel from './panel/Panel';
+import PhoneFrame from './PhoneFrame';
+import { previewServices } from './previewServices';
+import { previewTools } from './previewTools';
+
+// On a phone the font is part of the native project.
+loadAsync({ MaterialDesignIcons: iconFont });
+
+Object.assign(window, { previewTools });
+
+registerRootComponent(() => (
+  <div className="desk">
+    <PhoneFrame>
+      <App services={previewServices} />
+    </PhoneFrame>
+    <Panel />
+  </div>
+));

@@ -1,0 +1,5 @@
+import type { FC } from 'react';
+
+const AnalyticsSection: FC = () => null;
+
+export default AnalyticsSection;

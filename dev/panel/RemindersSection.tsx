@@ -1,0 +1,5 @@
+import type { FC } from 'react';
+
+const RemindersSection: FC = () => null;
+
+export default RemindersSection;

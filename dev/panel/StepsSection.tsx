@@ -1,0 +1,5 @@
+import type { FC } from 'react';
+
+const StepsSection: FC = () => null;
+
+export default StepsSection;

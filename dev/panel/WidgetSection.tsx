@@ -1,0 +1,5 @@
+import type { FC } from 'react';
+
+const WidgetSection: FC = () => null;
+
+export default WidgetSection;

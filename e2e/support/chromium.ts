@@ -1,0 +1,13 @@
+import { existsSync } from 'node:fs';
+import { delimiter, join } from 'node:path';
+
+const NAMES = ['chromium', 'chromium-browser', 'google-chrome', 'chrome.exe'];
+
+export function chromiumOptions() {
+  const onPath = (process.env.PATH ?? '').split(delimiter).flatMap((folder) => NAMES.map((name) => join(folder, name)));
+  const executablePath = process.env.CHROMIUM_PATH ?? onPath.find(existsSync);
+  if (!executablePath) {
+    throw new Error('Chromium was not found. Put it on PATH, or set CHROMIUM_PATH to its executable.');
+  }
+  return { executablePath };
+}
