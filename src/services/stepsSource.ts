@@ -3,4 +3,6 @@ export interface StepsSource {
   /** HealthKit never tells whether reading was allowed, so there is no answer. */
   requestPermission(): Promise<void>;
   getTodaySteps(): Promise<number | null>;
+  /** Apple Health or Health Connect, where a refusal can be taken back. */
+  openHealthApp(): Promise<void>;
 }
