@@ -1,3 +1,13 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { WidgetBridge } from '../src/services/widgetBridge';
+import type { WidgetSnapshot } from '../src/widget/types';
 
-export const createFakeWidget = (): WidgetBridge => ({ publish: async () => undefined });
+interface FakeWidget extends WidgetBridge {
+  /** The last one published; null before the first. */
+  snapshot: StoreApi<WidgetSnapshot | null>;
+}
+
+export function createFakeWidget(): FakeWidget {
+  const snapshot = createStore<WidgetSnapshot | null>(() => null);
+  return { snapshot, publish: async (json) => snapshot.setState(JSON.parse(json), true) };
+}
