@@ -18,3 +18,18 @@ export const indicatorValueSchema = z.object({
 
 export type Indicator = z.infer<typeof indicatorSchema>;
 export type IndicatorValue = z.infer<typeof indicatorValueSchema>;
+
+export type IndicatorDraft = Pick<Indicator, 'name' | 'unit'>;
+export type ValueDraft = Omit<IndicatorValue, 'id'>;
+
+export interface IndicatorOverview {
+  indicator: Indicator;
+  /** Its last few values, oldest first. */
+  recent: IndicatorValue[];
+}
+
+/** A value with the indicator that gives it a name and a unit. */
+export interface Reading {
+  indicator: Indicator;
+  entry: IndicatorValue;
+}

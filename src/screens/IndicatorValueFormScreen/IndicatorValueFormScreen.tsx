@@ -1,6 +1,36 @@
 import type { FC } from 'react';
-import { Screen } from '../../components';
+import { Screen, ScreenHeader, ScrollContent } from '../../components';
+import NoIndicators from '../../components/NoIndicators';
+import { useLocale, useStoredData, useToday } from '../../hooks';
+import { useIndicatorOverviews } from '../../hooks/useIndicators';
+import { indicatorValueTable } from '../../indicators/storage';
+import type { StackProps } from '../../navigation/types';
+import ValueForm from './ValueForm';
 
-const IndicatorValueFormScreen: FC = () => <Screen />;
+const IndicatorValueFormScreen: FC<StackProps<'IndicatorValueForm'>> = ({ route: { params } }) => {
+  const { t, format } = useLocale();
+  const today = useToday();
+  const overviews = useIndicatorOverviews();
+  const stored = useStoredData(['indicatorValue', params], async (sql) =>
+    'id' in params ? indicatorValueTable.find(sql, params.id) : null,
+  );
+
+  if (!overviews || stored === undefined) {
+    return <Screen />;
+  }
+  if (overviews.length === 0) {
+    return (
+      <Screen>
+        <ScreenHeader title={t('indicators.addValue')} exit="close" />
+        <ScrollContent>
+          <NoIndicators />
+        </ScrollContent>
+      </Screen>
+    );
+  }
+  const { date = today, indicatorId = overviews[0].indicator.id } = { ...params, ...stored };
+  const value = stored ? format.editableNumber(stored.value) : '';
+  return <ValueForm overviews={overviews} stored={stored} initial={{ indicatorId, date, value }} />;
+};
 
 export default IndicatorValueFormScreen;

@@ -1,0 +1,48 @@
+import { useNavigation } from '@react-navigation/native';
+import type { FC } from 'react';
+import { StyleSheet, Text } from 'react-native';
+import { EntryCard, Section, SwipeToDelete } from '../../../components';
+import { typography } from '../../../constants/theme';
+import type { Day } from '../../../dates';
+import { useAttempt, useLocale, useStoredData } from '../../../hooks';
+import { useDeleteReading } from '../../../hooks/useIndicators';
+import { showValue } from '../../../indicators/showValue';
+import { readDayReadings } from '../../../indicators/storage';
+
+interface Props {
+  day: Day;
+}
+
+const DayIndicators: FC<Props> = ({ day }) => {
+  const navigation = useNavigation();
+  const { t, format } = useLocale();
+  const attempt = useAttempt();
+  const deleteReading = useDeleteReading();
+  const stored = useStoredData(['dayReadings', day], (sql) => readDayReadings(sql, day));
+  // The previous day's values linger while this one's are read.
+  const readings = stored?.filter(({ entry }) => entry.date === day) ?? [];
+
+  if (readings.length === 0) {
+    return null;
+  }
+  return (
+    <Section title={t('tabs.Indicators')}>
+      {readings.map(({ indicator, entry }) => (
+        <SwipeToDelete key={entry.id} onDelete={() => attempt(() => deleteReading({ indicator, entry }))}>
+          <EntryCard
+            icon="chart-line"
+            title={indicator.name}
+            accessory={<Text style={styles.value}>{showValue(entry.value, indicator.unit, format)}</Text>}
+            onPress={() => navigation.navigate('IndicatorValueForm', { id: entry.id })}
+          />
+        </SwipeToDelete>
+      ))}
+    </Section>
+  );
+};
+
+const styles = StyleSheet.create({
+  value: { ...typography.heading, maxWidth: '42%', textAlign: 'right' },
+});
+
+export default DayIndicators;

@@ -1,0 +1,63 @@
+import { type FC, useState } from 'react';
+import { Text } from 'react-native';
+import { FormScreen, TextField } from '../../components';
+import { typography } from '../../constants/theme';
+import { useAskToDelete, useCore, useEditor, useLocale } from '../../hooks';
+import { deleteIndicator, saveIndicator } from '../../indicators/actions';
+import { indicatorFormSchema } from '../../indicators/forms';
+import { countValues } from '../../indicators/storage';
+import type { Indicator } from '../../indicators/types';
+
+interface Props {
+  stored: Indicator | null;
+}
+
+const IndicatorForm: FC<Props> = ({ stored }) => {
+  const core = useCore();
+  const { t } = useLocale();
+  const askToDelete = useAskToDelete();
+  // Kept, so that the form does not change while it slides away after Delete.
+  const [opened] = useState(stored);
+  const editor = useEditor({
+    schema: indicatorFormSchema,
+    initial: { name: opened?.name ?? '', unit: opened?.unit ?? '' },
+    save: (draft) => saveIndicator(core, draft, opened?.id),
+  });
+  const { control } = editor.form;
+
+  async function askAndDelete({ id, name }: Indicator): Promise<boolean> {
+    const count = await core.database.read((sql) => countValues(sql, id));
+    const message = count === 0 ? t('indicators.deleteWithoutValues') : t('indicators.deleteWithValues', { count });
+    const isConfirmed = await askToDelete(t('indicators.deleteTitle', { name }), message);
+    if (isConfirmed) {
+      await deleteIndicator(core, id);
+    }
+    return isConfirmed;
+  }
+
+  return (
+    <FormScreen
+      title={t(opened ? 'indicators.edit' : 'indicators.create')}
+      editor={editor}
+      onDelete={opened ? () => askAndDelete(opened) : undefined}
+    >
+      <TextField
+        control={control}
+        name="name"
+        label={t('indicators.name')}
+        placeholder={t('indicators.nameExample')}
+        autoFocus={!opened}
+      />
+      <TextField
+        control={control}
+        name="unit"
+        label={t('indicators.unit')}
+        placeholder={t('indicators.unitExample')}
+        autoCapitalize="none"
+      />
+      {opened && <Text style={typography.detail}>{t('indicators.unitIsALabel')}</Text>}
+    </FormScreen>
+  );
+};
+
+export default IndicatorForm;

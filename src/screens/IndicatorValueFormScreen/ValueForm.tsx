@@ -1,0 +1,89 @@
+import { type FC, useState } from 'react';
+import { useController } from 'react-hook-form';
+import { Text, View } from 'react-native';
+import { FormScreen, IconButton, TextField, WhenField } from '../../components';
+import { colors, typography } from '../../constants/theme';
+import { useCore, useEditor, useLocale, useToday } from '../../hooks';
+import { useDeleteReading } from '../../hooks/useIndicators';
+import { saveIndicatorValue } from '../../indicators/actions';
+import { switchSign, type ValueFields, valueFormSchema } from '../../indicators/forms';
+import { showValue } from '../../indicators/showValue';
+import type { IndicatorOverview, IndicatorValue } from '../../indicators/types';
+import { joinDetails } from '../../utils/text';
+import IndicatorChoice from './IndicatorChoice';
+import { styles } from './styles';
+
+interface Props {
+  /** At least one. */
+  overviews: IndicatorOverview[];
+  stored: IndicatorValue | null;
+  initial: ValueFields;
+}
+
+const ValueForm: FC<Props> = ({ overviews, stored, initial }) => {
+  const core = useCore();
+  const { t, format } = useLocale();
+  const today = useToday();
+  const deleteReading = useDeleteReading();
+  // Kept, so that the form does not change while it slides away after Delete.
+  const [opened] = useState(stored);
+  const editor = useEditor({
+    schema: valueFormSchema(format.decimalMark),
+    initial,
+    save: (draft) => saveIndicatorValue(core, draft, opened?.id),
+  });
+  const { control } = editor.form;
+  const chosen = useController({ control, name: 'indicatorId' }).field;
+  const typed = useController({ control, name: 'value' }).field;
+
+  const overviewOf = (id: string): IndicatorOverview =>
+    overviews.find((overview) => overview.indicator.id === id) ?? overviews[0];
+  const { indicator, recent } = overviewOf(chosen.value);
+  const latest = recent.at(-1);
+
+  return (
+    <FormScreen
+      title={t(opened ? 'indicators.editValue' : 'indicators.addValue')}
+      editor={editor}
+      onDelete={opened ? () => deleteReading({ ...overviewOf(opened.indicatorId), entry: opened }) : undefined}
+    >
+      <IndicatorChoice
+        indicators={overviews.map((overview) => overview.indicator)}
+        chosenId={chosen.value}
+        onChoose={chosen.onChange}
+      />
+      <View style={styles.value}>
+        <TextField
+          control={control}
+          name="value"
+          label={t('indicators.value')}
+          unit={indicator.unit}
+          inputMode="decimal"
+          autoFocus={!opened}
+          action={
+            <View style={styles.signKey}>
+              <IconButton
+                icon="plus-minus-variant"
+                color={colors.accentText}
+                label={t('indicators.switchSign')}
+                onPress={() => typed.onChange(switchSign(typed.value))}
+              />
+            </View>
+          }
+        />
+        {latest && !opened && (
+          <Text style={typography.detail}>
+            {joinDetails(
+              t('indicators.latest'),
+              showValue(latest.value, indicator.unit, format),
+              format.shortDay(latest.date, today),
+            )}
+          </Text>
+        )}
+      </View>
+      <WhenField control={control} name="date" mode="date" label={t('common.date')} />
+    </FormScreen>
+  );
+};
+
+export default ValueForm;
