@@ -1,4 +1,6 @@
 /** Every key that the app keeps in AsyncStorage. */
 export const storeKeys = {
   settings: 'duskstride.settings',
+  backupStatus: 'duskstride.backupStatus',
+  analyticsQueue: 'duskstride.analyticsQueue',
 } as const;

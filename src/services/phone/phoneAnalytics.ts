@@ -1,3 +1,4 @@
-import type { Analytics } from '../../analytics/types';
+import { createAnalytics } from '../../analytics/createAnalytics';
+import { basicServices } from './basics';
 
-export const phoneAnalytics = {} as Analytics;
+export const phoneAnalytics = createAnalytics(basicServices.keyValueStore);
