@@ -1,4 +1,10 @@
-import type { Files, OutgoingFile, PickedFile } from '../../src/services/files';
+import { decodeText, type Files, type OutgoingFile, type PickedFile } from '../../src/services/files';
+
+const asPicked = (file: File): PickedFile => ({
+  name: file.name,
+  size: file.size,
+  readText: async () => decodeText(new Uint8Array(await file.arrayBuffer())),
+});
 
 function chooseFile(): Promise<PickedFile | null> {
   const input = Object.assign(document.createElement('input'), { type: 'file', hidden: true });
@@ -7,7 +13,7 @@ function chooseFile(): Promise<PickedFile | null> {
     input.oncancel = () => resolve(null);
     input.onchange = () => {
       const file = input.files?.[0];
-      resolve(file ? { name: file.name, size: file.size, readText: () => file.text() } : null);
+      resolve(file ? asPicked(file) : null);
     };
     input.click();
   }).finally(() => input.remove());

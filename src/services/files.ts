@@ -2,7 +2,7 @@ export interface PickedFile {
   name: string;
   /** In bytes, known before the file is read. */
   size: number;
-  /** UTF-8. May reject for bytes that are not text. */
+  /** Rejects with `NotTextError` for bytes that are not UTF-8. A file is read once. */
   readText(): Promise<string>;
 }
 
@@ -23,4 +23,15 @@ export interface Files {
 
 export const MAX_FILE_MEGABYTES = 64;
 
-export const isOversized = (file: PickedFile): boolean => file.size > MAX_FILE_MEGABYTES * 1024 * 1024;
+export const isOversized = ({ size }: Pick<PickedFile, 'size'>): boolean => size > MAX_FILE_MEGABYTES * 1024 * 1024;
+
+export class NotTextError extends Error {}
+
+/** Strict, so that a file in another encoding is refused and never read with its accents lost. Drops a BOM. */
+export function decodeText(bytes: Uint8Array): string {
+  try {
+    return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
+  } catch {
+    throw new NotTextError('The file is not UTF-8 text.');
+  }
+}
