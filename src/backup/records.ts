@@ -1,5 +1,6 @@
 import { activityTypeTable, addMissingBuiltins } from '../activities/storage';
 import type { ActivityType } from '../activities/types';
+import type { Table } from '../database/defineTable';
 import type { Sql } from '../database/types';
 import { indicatorTable, indicatorValueTable } from '../indicators/storage';
 import type { Indicator, IndicatorValue } from '../indicators/types';
@@ -19,15 +20,46 @@ export interface Records {
   indicatorValues: IndicatorValue[];
 }
 
-export async function replaceAllRecords(sql: Sql, records: Records): Promise<void> {
-  for (const table of ['IndicatorValue', 'Indicator', 'SleepEntry', 'Workout', 'Template', 'ActivityType']) {
-    await sql.run(`DELETE FROM ${table}`);
+export type ListName = keyof Records;
+export type AnyRecord = Records[ListName][number];
+export type Tables = Record<ListName, Table<AnyRecord>>;
+
+/** Each comes after those that it refers to. */
+export const TABLES: Tables = {
+  activityTypes: activityTypeTable,
+  templates: templateTable,
+  workouts: workoutTable,
+  sleepEntries: sleepTable,
+  indicators: indicatorTable,
+  indicatorValues: indicatorValueTable,
+};
+
+export const LIST_NAMES = Object.keys(TABLES) as ListName[];
+
+export const mapLists = <Value>(valueOf: (list: ListName) => Value): Record<ListName, Value> =>
+  Object.fromEntries(LIST_NAMES.map((list) => [list, valueOf(list)])) as Record<ListName, Value>;
+
+export async function readLists<Value>(read: (list: ListName) => Promise<Value>): Promise<Record<ListName, Value>> {
+  const values = {} as Record<ListName, Value>;
+  for (const list of LIST_NAMES) {
+    values[list] = await read(list);
   }
-  await activityTypeTable.insert(sql, records.activityTypes);
-  await addMissingBuiltins(sql);
-  await templateTable.insert(sql, records.templates);
-  await workoutTable.insert(sql, records.workouts);
-  await sleepTable.insert(sql, records.sleepEntries);
-  await indicatorTable.insert(sql, records.indicators);
-  await indicatorValueTable.insert(sql, records.indicatorValues);
+  return values;
+}
+
+/** In the order they were added, which settles ties on the screens and so has to survive a restore. */
+export const readAllRecords = (sql: Sql, tables: Tables = TABLES): Promise<Records> =>
+  readLists((list) => tables[list].select(sql, 'ORDER BY rowid')) as Promise<Records>;
+
+/** `onBatch` hears how many records each statement added. */
+export async function replaceAllRecords(sql: Sql, records: Records, onBatch?: (rows: number) => void): Promise<void> {
+  for (const list of [...LIST_NAMES].reverse()) {
+    await sql.run(`DELETE FROM ${TABLES[list].name}`);
+  }
+  for (const list of LIST_NAMES) {
+    await TABLES[list].insert(sql, records[list], onBatch);
+    if (list === 'activityTypes') {
+      await addMissingBuiltins(sql);
+    }
+  }
 }

@@ -4,6 +4,9 @@ import type { Sql, SqlValue } from './types';
 type ColumnKind = 'plain' | 'flag' | 'decimal';
 
 export interface Table<Item> {
+  name: string;
+  /** Another table with the same columns. */
+  twin(name: string): Table<Item>;
   /** `clause` is what follows `FROM <table>`. */
   select(sql: Sql, clause?: string, params?: SqlValue[]): Promise<Item[]>;
   first(sql: Sql, clause: string, params?: SqlValue[]): Promise<Item | null>;
@@ -58,6 +61,8 @@ export function defineTable<Item extends { id: string }>(
     (await select(sql, `${clause} LIMIT 1`, params))[0] ?? null;
 
   return {
+    name: table,
+    twin: (name) => defineTable<Item>(name, kinds),
     select,
     first,
     find: (sql, id) => first(sql, 'WHERE id = ?', [id]),

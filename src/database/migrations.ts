@@ -38,6 +38,7 @@ CREATE TABLE Workout (
 CREATE INDEX WorkoutByDate ON Workout (date);
 CREATE INDEX WorkoutByType ON Workout (activityTypeId);
 CREATE INDEX WorkoutByTemplate ON Workout (templateId, date) WHERE templateId IS NOT NULL;
+CREATE INDEX WorkoutWithReminder ON Workout (date) WHERE reminderAt IS NOT NULL;
 
 CREATE TABLE SleepEntry (
   id TEXT NOT NULL PRIMARY KEY,
@@ -64,7 +65,28 @@ CREATE TABLE IndicatorValue (
 ) STRICT;
 CREATE INDEX IndicatorValueByIndicator ON IndicatorValue (indicatorId, date);
 CREATE INDEX IndicatorValueByDate ON IndicatorValue (date);
+
+CREATE TABLE LastRestore (
+  onlyRow INTEGER PRIMARY KEY CHECK (onlyRow = 1),
+  restoreId TEXT NOT NULL,
+  settings TEXT NOT NULL
+) STRICT;
+
+CREATE TABLE KeptCopy (
+  onlyRow INTEGER PRIMARY KEY CHECK (onlyRow = 1),
+  keptAt TEXT NOT NULL,
+  settings TEXT NOT NULL
+) STRICT;
+CREATE TABLE KeptActivityType AS SELECT * FROM ActivityType;
+CREATE TABLE KeptTemplate AS SELECT * FROM Template;
+CREATE TABLE KeptWorkout AS SELECT * FROM Workout;
+CREATE TABLE KeptSleepEntry AS SELECT * FROM SleepEntry;
+CREATE TABLE KeptIndicator AS SELECT * FROM Indicator;
+CREATE TABLE KeptIndicatorValue AS SELECT * FROM IndicatorValue;
 `;
 
-/** Entry N takes a database from `user_version` N to N + 1. A released entry is never edited. */
+/**
+ * Entry N takes a database from `user_version` N to N + 1. A released entry is never edited. A change to a table's
+ * columns is made to its Kept twin too.
+ */
 export const MIGRATIONS: readonly string[] = [VERSION_1];

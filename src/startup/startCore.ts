@@ -1,14 +1,14 @@
 import { createStore } from 'zustand/vanilla';
 import { addMissingBuiltins } from '../activities/storage';
 import { startAnalytics } from '../analytics/startAnalytics';
-import { startBackup } from '../backup/startBackup';
+import { startBackupTracker } from '../backup/backupTracker';
+import { announceRestore, finishInterruptedRestore } from '../backup/restoreBackup';
 import { openDatabase } from '../database/openDatabase';
 import { startReminders } from '../reminders/startReminders';
 import type { Services } from '../services/types';
 import { defaultSettings } from '../settings/rules';
-import { readSettings, writeSettings } from '../settings/storage';
-import { settingsSchema } from '../settings/types';
-import { createQueue } from '../utils/createQueue';
+import { createSettingsKeeper } from '../settings/settingsKeeper';
+import { readStoredSettings } from '../settings/storage';
 import { startWidget } from '../widget/startWidget';
 import { createChangeSignal } from './changeSignal';
 import { deriveState } from './deriveState';
@@ -16,38 +16,40 @@ import type { Core } from './types';
 
 async function launch(services: Services): Promise<Core> {
   const changes = createChangeSignal();
-  const storedSettings = await readSettings(services.keyValueStore, defaultSettings(services.readPhoneConventions()));
-  const state = createStore(() => deriveState(services, storedSettings));
+  const stored = await readStoredSettings(services.keyValueStore, defaultSettings(services.readPhoneConventions()));
+  const state = createStore(() => deriveState(services, stored.settings));
+  const backups = await startBackupTracker(services, changes);
   const database = await openDatabase(await services.connectDatabase(), {
     seed: addMissingBuiltins,
     onCommit: () => changes.emit('data'),
   });
-  const enqueue = createQueue();
 
   const core: Core = {
     services,
     database,
     state,
     changes,
-    changeSettings: (changed) =>
-      enqueue(async () => {
-        const settings = settingsSchema.parse({ ...state.getState().settings, ...changed });
-        await writeSettings(services.keyValueStore, settings);
-        state.setState((previous) => deriveState(services, settings, previous));
-        changes.emit('settings');
-      }),
+    backups,
+    ...createSettingsKeeper(services.keyValueStore, stored, (settings) => {
+      state.setState((previous) => deriveState(services, settings, previous));
+      changes.emit('settings');
+    }),
     resume() {
       state.setState((previous) => deriveState(services, previous.settings, previous));
       changes.emit('resume');
     },
   };
 
-  // First, because it may finish a restore whose settings the others read.
-  await startBackup(core);
+  // First, because the others read the settings that it may bring.
+  const hasFinishedRestore = await finishInterruptedRestore(core, stored.restoreId);
   startAnalytics(core);
   startReminders(core);
   startWidget(core);
   changes.emit('launch');
+  if (hasFinishedRestore) {
+    // Not awaited: the screens must not wait for the user to answer a permission prompt.
+    announceRestore(core);
+  }
   return core;
 }
 

@@ -1,9 +1,11 @@
 import type { StoreApi } from 'zustand/vanilla';
+import type { BackupTracker } from '../backup/backupTracker';
 import type { Database } from '../database/types';
 import type { Day } from '../dates';
 import type { Format } from '../i18n/createFormat';
 import type { Translate } from '../i18n/translations';
 import type { Services } from '../services/types';
+import type { SettingsKeeper } from '../settings/settingsKeeper';
 import type { Settings } from '../settings/types';
 import type { ChangeSignal } from './changeSignal';
 
@@ -16,13 +18,12 @@ export interface CoreState {
 }
 
 /** The running app without its screens. */
-export interface Core {
+export interface Core extends SettingsKeeper {
   services: Services;
   database: Database;
   state: StoreApi<CoreState>;
   changes: ChangeSignal;
-  /** Stores the change, then shows it. Rejects, changing nothing, when it cannot be stored. */
-  changeSettings(changes: Partial<Settings>): Promise<void>;
+  backups: BackupTracker;
   /** Reads the clock and the phone's conventions again. */
   resume(): void;
 }

@@ -27,4 +27,8 @@ export const dayField = z.iso
     problem('yearRange', yearOf(SUPPORTED_DAYS.from), yearOf(SUPPORTED_DAYS.to)),
   );
 export const timeField = z.iso.time({ precision: -1, error: problem('notATime'), abort: true });
-export const dateTimeField = z.iso.datetime({ offset: true, error: problem('notADate'), abort: true });
+/** With or without seconds. */
+export const dateTimeField = z.union(
+  [z.iso.datetime({ offset: true, abort: true }), z.iso.datetime({ offset: true, precision: -1, abort: true })],
+  problem('notADate'),
+);

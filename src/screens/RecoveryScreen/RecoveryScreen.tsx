@@ -1,6 +1,7 @@
 import type { FC } from 'react';
-import { Button, Screen } from '../../components';
+import { Button, EmptyState, Footer, Screen, ScrollContent } from '../../components';
 import { useLocale } from '../../hooks';
+import { useExportBackup } from '../../hooks/useExportBackup';
 
 interface Props {
   onRetry: () => void;
@@ -8,9 +9,24 @@ interface Props {
 
 const RecoveryScreen: FC<Props> = ({ onRetry }) => {
   const { t } = useLocale();
+  const { exportBy, isExporting } = useExportBackup();
   return (
     <Screen>
-      <Button label={t('common.retry')} onPress={onRetry} />
+      <ScrollContent>
+        <EmptyState icon="lifebuoy" title={t('recovery.title')} message={t('recovery.message')}>
+          <Button kind="secondary" icon="refresh" label={t('common.retry')} onPress={onRetry} />
+        </EmptyState>
+      </ScrollContent>
+      <Footer>
+        <Button
+          testID="backup-export"
+          icon="export-variant"
+          label={t('backup.export')}
+          disabled={isExporting}
+          onPress={() => exportBy('share')}
+        />
+        <Button kind="plain" label={t('backup.save')} disabled={isExporting} onPress={() => exportBy('save')} />
+      </Footer>
     </Screen>
   );
 };

@@ -1,30 +1,35 @@
 import type { FC } from 'react';
-import { ChoiceRow, RowGroup, Screen, ScrollContent, TabHeader } from '../../components';
-import { useCore, useLocale, useSettings } from '../../hooks';
-import { LANGUAGES } from '../../i18n/languages';
+import { Row, RowGroup, Screen, ScrollContent, Section, TabHeader } from '../../components';
+import { useLocale } from '../../hooks';
+import type { TabProps } from '../../navigation/types';
+import BackupSection from './BackupSection';
 import CsvSection from './CsvSection';
+import FormatsSection from './FormatsSection';
+import PrivacySection from './PrivacySection';
 import ReminderSection from './ReminderSection';
 import StepsSection from './StepsSection';
 
-const SettingsScreen: FC = () => {
+const SettingsScreen: FC<TabProps<'Settings'>> = ({ navigation }) => {
   const { t } = useLocale();
-  const core = useCore();
   return (
     <Screen isTab>
       <TabHeader title={t('tabs.Settings')} />
       <ScrollContent>
-        <RowGroup>
-          <ChoiceRow
-            icon="translate"
-            label="Language"
-            options={LANGUAGES.map((value) => ({ value, label: value }))}
-            value={useSettings().language}
-            onChange={(language) => core.changeSettings({ language })}
-          />
-        </RowGroup>
+        <BackupSection />
+        <FormatsSection />
         <ReminderSection />
+        <Section title={t('common.workouts')}>
+          <RowGroup>
+            <Row
+              icon="shape-outline"
+              label={t('settings.activityTypes')}
+              onPress={() => navigation.navigate('ActivityTypes')}
+            />
+          </RowGroup>
+        </Section>
         <StepsSection />
         <CsvSection />
+        <PrivacySection />
       </ScrollContent>
     </Screen>
   );
