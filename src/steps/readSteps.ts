@@ -14,7 +14,7 @@ async function askStore(source: StepsSource): Promise<StepsReading> {
   const hasHealthStore = await source.isAvailable();
   const total = hasHealthStore ? await source.getTodaySteps() : null;
   // HealthKit splits overlapping samples, which leaves fractions.
-  return { count: total === null ? null : Math.round(total), hasHealthStore };
+  return { count: typeof total === 'number' ? Math.round(total) : null, hasHealthStore };
 }
 
 /** Never rejects, and never waits long. */

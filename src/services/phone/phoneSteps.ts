@@ -1,3 +1,5 @@
+import { requireNativeModule } from 'expo';
 import type { StepsSource } from '../stepsSource';
 
-export const phoneSteps = {} as StepsSource;
+/** Swift and Kotlin in modules/steps. */
+export const phoneSteps = requireNativeModule<StepsSource>('DuskstrideSteps');

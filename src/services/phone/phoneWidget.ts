@@ -1,3 +1,5 @@
+import { requireNativeModule } from 'expo';
 import type { WidgetBridge } from '../widgetBridge';
 
-export const phoneWidget = {} as WidgetBridge;
+/** Swift and Kotlin in modules/widget. */
+export const phoneWidget = requireNativeModule<WidgetBridge>('DuskstrideWidgetBridge');
