@@ -1,0 +1,105 @@
+import { type ActivityType, activityTypeSchema } from '../../activities/types';
+import { dateTimeAt } from '../../dates';
+import { indexBy } from '../../utils/collections';
+import { foldText } from '../../utils/text';
+import { reviseWorkout } from '../../workouts/buildWorkout';
+import { type Catalog, readCatalog } from '../../workouts/naming';
+import { readWorkouts, workoutTable } from '../../workouts/storage';
+import { type Workout, workoutSchema } from '../../workouts/types';
+import { findBuiltin } from '../activities/findBuiltin';
+import { checked } from '../faults';
+import type { WorkoutFormat, WorkoutRow } from '../formats/types';
+import {
+  attemptRows,
+  createTwinCheck,
+  type Numbered,
+  type Planning,
+  rangeOf,
+  readRows,
+  readTakenIds,
+} from './planning';
+
+export const LONG_WORKOUT_HOURS = 12;
+const NEW_TYPE_ICON = 'lightning-bolt';
+
+const twinKey = ({ date, startTime, durationMin, status, activityTypeId }: Workout): string =>
+  `${date} ${startTime} ${durationMin} ${status} ${activityTypeId}`;
+
+function readWorkoutRows(planning: Planning, format: WorkoutFormat): Numbered<WorkoutRow>[] {
+  const sessions = new Set<string>();
+  return readRows(planning, (reader, { number, cells }) => {
+    if (!format.hasRowPerSet) {
+      return format.read(reader);
+    }
+    const session = `${cells.start}\n${cells.end}\n${cells.duration}\n${cells.note?.trim()}`;
+    if (sessions.has(session)) {
+      planning.plan.mergedRows.push(number);
+      return null;
+    }
+    const workout = format.read(reader);
+    sessions.add(session);
+    return workout;
+  });
+}
+
+/** Gives a built-in type's id, else that of a custom type, which is added to `created` when the name is new. */
+function createTypeFinder({ core }: Planning, catalog: Catalog, created: ActivityType[]): (row: WorkoutRow) => string {
+  const customTypes = [...catalog.activityTypes.values()].filter((type) => !type.builtin);
+  const customIds = new Map(customTypes.map(({ id, name }) => [foldText(name), id]));
+  return ({ typeName: name, typeIcon }) => {
+    let id = (typeIcon ? undefined : findBuiltin(name.trim() || 'other')) ?? customIds.get(foldText(name));
+    if (id === undefined) {
+      id = core.services.createId();
+      const icon = typeIcon || NEW_TYPE_ICON;
+      created.push(checked(activityTypeSchema, { id, name, icon, builtin: false, archived: false }));
+      customIds.set(foldText(name), id);
+    }
+    return id;
+  };
+}
+
+export async function planWorkouts(planning: Planning, format: WorkoutFormat): Promise<void> {
+  const { core, sql, plan } = planning;
+  const rows = readWorkoutRows(planning, format);
+  const catalog = await readCatalog(sql);
+  const stored = await readWorkouts(sql, rangeOf(rows.map(({ item }) => item.date)));
+  const isNewWorkout = createTwinCheck(plan, new Set(stored.map(twinKey)));
+  const isNewId = createTwinCheck(plan, await readTakenIds(sql, workoutTable, rows));
+  const templates = indexBy([...catalog.templates.values()].reverse(), (template) => template.name);
+  const createdTypes: ActivityType[] = [];
+  const findType = createTypeFinder(planning, catalog, createdTypes);
+  const now = dateTimeAt(core.services.readClock());
+
+  function toWorkout(item: WorkoutRow): Workout {
+    const workout = checked(workoutSchema, {
+      id: item.id ?? core.services.createId(),
+      date: item.date,
+      startTime: item.startTime,
+      durationMin: item.durationMin,
+      distanceKm: item.distanceKm ?? null,
+      activityTypeId: findType(item),
+      templateId: templates.get(item.templateName ?? '')?.id ?? null,
+      status: item.status ?? 'done',
+      note: item.note,
+      reminderAt: null,
+      notificationId: null,
+      createdAt: item.createdAt ?? now,
+      updatedAt: item.updatedAt ?? now,
+    });
+    return item.wantsReminder
+      ? { ...reviseWorkout(core, workout, { wantsReminder: true }), updatedAt: workout.updatedAt }
+      : workout;
+  }
+
+  for (const { row, item } of rows) {
+    const workout = attemptRows(plan, [row], () => toWorkout(item));
+    if (workout && (item.id === undefined ? isNewWorkout(row, twinKey(workout)) : isNewId(row, item.id))) {
+      plan.additions.workouts.push(workout);
+      if (workout.durationMin > LONG_WORKOUT_HOURS * 60) {
+        plan.longWorkoutRows.push(row);
+      }
+    }
+  }
+  const usedTypeIds = new Set(plan.additions.workouts.map((workout) => workout.activityTypeId));
+  plan.additions.activityTypes = createdTypes.filter((type) => usedTypeIds.has(type.id));
+}
