@@ -1,5 +1,39 @@
 import type { FC } from 'react';
+import { Row, RowGroup, Section } from '../../components';
+import { exportCsv } from '../../csv/exportCsv';
+import type { Subject } from '../../csv/formats/types';
+import { useAttempt, useCore, useLocale } from '../../hooks';
+import { useImportHistory } from '../../hooks/useImportHistory';
+import { showToast } from '../../overlays';
 
-const CsvSection: FC = () => null;
+function useCsvExport(): (subject: Subject) => Promise<void> {
+  const core = useCore();
+  const { t } = useLocale();
+  const attempt = useAttempt();
+  return (subject) =>
+    attempt(() => exportCsv(core, subject).catch(() => showToast({ tone: 'error', message: t('csvFiles.failed') })));
+}
+
+const CsvSection: FC = () => {
+  const { t } = useLocale();
+  const importHistory = useImportHistory();
+  const exportAs = useCsvExport();
+  return (
+    <Section title={t('csvFiles.title')}>
+      <RowGroup>
+        <Row
+          testID="history-import"
+          icon="file-import-outline"
+          label={t('historyImport.title')}
+          detail={t('historyImport.detail')}
+          onPress={importHistory}
+        />
+        <Row icon="weather-night" label={t('csvFiles.sleepEntries')} onPress={() => exportAs('sleepEntries')} />
+        <Row icon="run" label={t('csvFiles.workouts')} onPress={() => exportAs('workouts')} />
+        <Row icon="chart-line" label={t('csvFiles.indicatorValues')} onPress={() => exportAs('indicatorValues')} />
+      </RowGroup>
+    </Section>
+  );
+};
 
 export default CsvSection;

@@ -1,0 +1,59 @@
+import type { FC } from 'react';
+import { Row, RowGroup, Section } from '../../components';
+import { colors } from '../../constants/theme';
+import { LONG_WORKOUT_HOURS } from '../../csv/plan/planWorkouts';
+import type { ImportPlan } from '../../csv/types';
+import { useLocale } from '../../hooks';
+import RowNumbers from './RowNumbers';
+
+const LISTED_NAMES = 20;
+
+const listNames = (records: readonly { name: string }[]): string =>
+  records
+    .slice(0, LISTED_NAMES)
+    .map(({ name }) => name)
+    .join(', ') + (records.length > LISTED_NAMES ? '…' : '');
+
+interface Props {
+  plan: ImportPlan;
+}
+
+const Notices: FC<Props> = ({ plan: { file, additions, longWorkoutRows, mergedRows } }) => {
+  const { t, format } = useLocale();
+  const created = (['activityTypes', 'indicators'] as const).filter((list) => additions[list].length > 0);
+  if (longWorkoutRows.length + mergedRows.length + created.length === 0) {
+    return null;
+  }
+  return (
+    <Section title={t('historyImport.notices')}>
+      <RowGroup>
+        {longWorkoutRows.length > 0 && (
+          <RowNumbers
+            icon="timer-alert-outline"
+            iconColor={colors.warning}
+            label={t('historyImport.longWorkouts', { duration: format.duration(LONG_WORKOUT_HOURS * 60) })}
+            detail={t('historyImport.longWorkoutsDetail')}
+            rows={longWorkoutRows}
+          />
+        )}
+        {created.map((list) => (
+          <Row
+            key={list}
+            icon="plus-circle-outline"
+            label={t(`historyImport.created.${list}`, { count: additions[list].length })}
+            detail={listNames(additions[list])}
+          />
+        ))}
+        {mergedRows.length > 0 && (
+          <RowNumbers
+            icon="call-merge"
+            label={t(file.format.subject === 'workouts' ? 'historyImport.mergedSets' : 'historyImport.mergedSleeps')}
+            rows={mergedRows}
+          />
+        )}
+      </RowGroup>
+    </Section>
+  );
+};
+
+export default Notices;
