@@ -28,6 +28,10 @@ export const aWorkout = (date, rest = {}) => ({
   ...rest,
 });
 
+/** A planned workout that wants a reminder. */
+export const aPlan = (date, rest = {}) =>
+  aWorkout(date, { status: 'planned', startTime: '19:00', reminderAt: STAMP, ...rest });
+
 export const aTemplate = (rest = {}) => ({
   id: 'morning-run',
   name: 'Morning run',

@@ -10,3 +10,4 @@ export const activityTypeSchema = z.object({
 });
 
 export type ActivityType = z.infer<typeof activityTypeSchema>;
+export type ActivityTypeDraft = Pick<ActivityType, 'name' | 'icon'>;

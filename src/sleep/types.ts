@@ -4,7 +4,8 @@ import { dateTimeField, dayField, idField, noteField, timeField } from '../valid
 import { problem } from '../validation/problems';
 
 export const MAX_NIGHT_HOURS = 20;
-export const MAX_RATING = 5;
+export const RATINGS = [1, 2, 3, 4, 5] as const;
+export const MAX_RATING = RATINGS.length;
 
 export const nightDurationField = z
   .int(problem('notANumber'))

@@ -23,16 +23,13 @@ const changeWorkout = (core: Core, id: string, changes: Partial<WorkoutDraft>): 
     return stored;
   });
 
-/** Its undo puts back only the date, status and reminder, so that edits made since are kept. */
+/** Puts back only a plan's date, status and reminder, so that edits made since are kept. */
+export const restorePlan = (core: Core, { id, date, status, reminderAt }: Workout): Promise<unknown> =>
+  changeWorkout(core, id, { date, status, wantsReminder: reminderAt !== null });
+
 async function changePlan(core: Core, id: string, changes: Partial<WorkoutDraft>): Promise<Undo> {
   const before = await changeWorkout(core, id, changes);
-  return async () =>
-    before &&
-    changeWorkout(core, id, {
-      date: before.date,
-      status: before.status,
-      wantsReminder: before.reminderAt !== null,
-    });
+  return async () => before && restorePlan(core, before);
 }
 
 export const markWorkoutDone = (core: Core, id: string): Promise<Undo> => changePlan(core, id, { status: 'done' });
@@ -40,8 +37,8 @@ export const markWorkoutDone = (core: Core, id: string): Promise<Undo> => change
 export const moveWorkoutToToday = (core: Core, id: string): Promise<Undo> =>
   changePlan(core, id, { date: todayAt(core.services.readClock()) });
 
-export const deleteWorkout = (core: Core, id: string): Promise<void> =>
-  core.database.write((sql) => workoutTable.remove(sql, [id]));
+export const deleteWorkouts = (core: Core, ids: readonly string[]): Promise<void> =>
+  core.database.write((sql) => workoutTable.remove(sql, ids));
 
 const LATER_PLANS = "WHERE templateId = ? AND date > ? AND status = 'planned'";
 

@@ -24,5 +24,7 @@ export function buildWorkout({ services, state }: Core, draft: WorkoutDraft, sto
   });
 }
 
+export const draftOf = (stored: Workout): WorkoutDraft => ({ ...stored, wantsReminder: stored.reminderAt !== null });
+
 export const reviseWorkout = (core: Core, stored: Workout, changes: Partial<WorkoutDraft>): Workout =>
-  buildWorkout(core, { ...stored, wantsReminder: stored.reminderAt !== null, ...changes }, stored);
+  buildWorkout(core, { ...draftOf(stored), ...changes }, stored);

@@ -1,4 +1,5 @@
 import { activityName } from '../activities/activityName';
+import { type ActivityIcon, drawableIcon } from '../activities/icons';
 import { activityTypeTable } from '../activities/storage';
 import type { ActivityType } from '../activities/types';
 import type { Sql } from '../database/types';
@@ -31,5 +32,5 @@ export function workoutTitle(
 }
 
 /** For a workout or a template. */
-export const activityIcon = ({ activityTypeId }: { activityTypeId: string }, catalog: Catalog): string =>
-  catalog.activityTypes.get(activityTypeId)?.icon ?? '';
+export const activityIcon = ({ activityTypeId }: { activityTypeId: string }, catalog: Catalog): ActivityIcon =>
+  drawableIcon(catalog.activityTypes.get(activityTypeId)?.icon);

@@ -36,6 +36,8 @@ export const workoutSchema = z.object({
 
 export type Workout = z.infer<typeof workoutSchema>;
 
+export type Effort = Pick<Workout, 'durationMin' | 'distanceKm'>;
+
 /** What the user says of a workout; the rest is worked out when it is written. */
 export interface WorkoutDraft extends Omit<
   Workout,
