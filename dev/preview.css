@@ -145,3 +145,10 @@
 .panel button:enabled {
   cursor: pointer;
 }
+
+.panel .reminder {
+  display: flex;
+  align-items: center;
+  justify-content: space-between;
+  gap: 8px;
+}
