@@ -13,12 +13,15 @@ export const colors = {
   text: '#FFFFFF',
   secondaryText: '#AAAAAA',
   faintText: '#8C8C8C',
+  /** For a hint that carries no information of its own. */
+  ghost: '#555555',
   accent: '#007AFF',
   /** Under white text. */
   accentFill: '#0A6CE0',
   /** As text or an icon on a dark ground. */
   accentText: '#4DA3FF',
   accentTint: '#10243B',
+  accentVeil: 'rgba(0, 122, 255, 0.3)',
   done: '#22C55E',
   warning: '#F2A93B',
   error: '#FF6B6B',

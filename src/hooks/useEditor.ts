@@ -1,9 +1,9 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { type DefaultValues, type FieldValues, useForm, type UseFormReturn } from 'react-hook-form';
 import type * as z from 'zod';
-import { askToConfirm } from '../overlays';
+import { askToConfirm, hideToast } from '../overlays';
 import { useLocale } from './useCore';
 
 /** A write that ends the form. It resolves to false when the user backed out of a question, and the form stays. */
@@ -13,6 +13,8 @@ interface Options<Fields extends FieldValues, Draft> {
   schema: z.ZodType<Draft, Fields>;
   initial: Fields;
   save: (draft: Draft) => ReturnType<ClosingWrite>;
+  /** Where a finished form leads; back, unless this says otherwise. */
+  leave?: () => void;
 }
 
 export interface EditorActions {
@@ -31,6 +33,7 @@ export function useEditor<Fields extends FieldValues, Draft extends FieldValues>
   schema,
   initial,
   save,
+  leave,
 }: Options<Fields, Draft>): Editor<Fields, Draft> {
   const navigation = useNavigation();
   const { t } = useLocale();
@@ -40,6 +43,16 @@ export function useEditor<Fields extends FieldValues, Draft extends FieldValues>
   });
   const phase = useRef<'editing' | 'writing' | 'finished'>('editing');
   const [hasFailed, setHasFailed] = useState(false);
+
+  // One field can mend another's error, as bedtime does the wake time's.
+  const { isSubmitted } = form.formState;
+  useEffect(
+    () =>
+      isSubmitted
+        ? form.subscribe({ formState: { values: true }, callback: ({ type }) => type && form.trigger() })
+        : undefined,
+    [form, isSubmitted],
+  );
 
   usePreventRemove(form.formState.isDirty, async ({ data }) => {
     const mayLeave =
@@ -62,13 +75,15 @@ export function useEditor<Fields extends FieldValues, Draft extends FieldValues>
     }
     phase.current = 'writing';
     setHasFailed(false);
+    // An earlier Undo must not take back what is saved now.
+    hideToast();
     const outcome = await write().catch(() => {
       setHasFailed(true);
       return false;
     });
     phase.current = outcome === false ? 'editing' : 'finished';
     if (outcome !== false && navigation.isFocused()) {
-      navigation.goBack();
+      (leave ?? navigation.goBack)();
     }
   }
 

@@ -14,15 +14,24 @@ export type TabParams = {
   Settings: undefined;
 };
 
+export type FormWithType = 'WorkoutForm' | 'TemplateForm';
+
+/** How the activity picker answers the form that opened it. */
+interface PickedType {
+  pickedTypeId?: string;
+}
+
 /** Forms and details open above the tabs. */
 export type StackParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
-  SleepForm: { date: string };
-  WorkoutForm: { id: string } | { date: Day };
-  TemplateForm: { id: string } | { draft: TemplateDraft } | undefined;
+  /** It edits the date's night, if there is one, unless a new entry is asked for. */
+  SleepForm: { date: string; isNew?: boolean };
+  WorkoutForm: { id?: string; date?: Day } & PickedType;
+  TemplateForm: { id?: string; draft?: TemplateDraft } & PickedType;
   PlanWeeks: { templateId: string };
   ActivityTypes: undefined;
-  ActivityTypeForm: { id: string } | undefined;
+  ActivityPicker: { selectedId: string; returnTo: FormWithType };
+  ActivityTypeForm: { id?: string; name?: string; returnTo?: FormWithType };
   Indicator: { id: string };
   IndicatorForm: { id: string } | undefined;
   IndicatorValueForm: { id: string } | { date: Day; indicatorId?: string };

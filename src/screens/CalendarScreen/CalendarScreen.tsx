@@ -1,6 +1,67 @@
-import type { FC } from 'react';
-import { Screen } from '../../components';
+import { type FC, useMemo, useRef, useState } from 'react';
+import { ScrollView, View } from 'react-native';
+import { CALENDAR_VIEWS, type CalendarMode } from '../../calendar/types';
+import { AddButton, PeriodHeader, Screen, SegmentedControl } from '../../components';
+import { layouts } from '../../constants/theme';
+import type { Day } from '../../dates';
+import { useCatalog, useLocale, useToday } from '../../hooks';
+import type { TabProps } from '../../navigation/types';
+import WeekStrip from './day/WeekStrip';
+import LoggingHint from './LoggingHint';
+import ModeToggle from './ModeToggle';
+import PeriodView from './PeriodView';
+import Prompt from './Prompt';
+import QuickAddSheet from './QuickAddSheet';
+import DragLayer from './strip/DragLayer';
+import TemplateStrip from './strip/TemplateStrip';
+import { styles } from './styles';
+import TodaySteps from './TodaySteps';
+import type { CalendarContext } from './types';
+import { useCalendarPosition } from './useCalendarPosition';
 
-const CalendarScreen: FC = () => <Screen />;
+const CalendarScreen: FC<TabProps<'Calendar'>> = ({ route }) => {
+  const { t, format } = useLocale();
+  const today = useToday();
+  const catalog = useCatalog();
+  const { view, day, showView, showDay, openDay } = useCalendarPosition(route.params);
+  const [mode, setMode] = useState<CalendarMode>('combined');
+  const [addingTo, setAddingTo] = useState<Day | null>(null);
+  const viewport = useRef<View>(null);
+
+  const context = useMemo<CalendarContext | undefined>(
+    () => catalog && { t, format, today, catalog, openDay, addTo: setAddingTo },
+    [t, format, today, catalog, openDay],
+  );
+  const views = useMemo(() => CALENDAR_VIEWS.map((value) => ({ value, label: t(`periods.${value}`) })), [t]);
+  // In Month and Week, the + button and the prompts are about today.
+  const focusDay = view === 'day' ? day : today;
+
+  return (
+    <Screen isTab>
+      <PeriodHeader unit={view} day={day} onChange={showDay} subtitle={focusDay === today && <TodaySteps />} />
+      <View style={styles.switches}>
+        <SegmentedControl label={t('calendar.view')} options={views} value={view} onChange={showView} />
+        {view !== 'day' && <ModeToggle mode={mode} onChange={setMode} />}
+      </View>
+      {context && (
+        <DragLayer viewport={viewport} catalog={context.catalog}>
+          <View ref={viewport} collapsable={false} style={layouts.fill}>
+            {view === 'day' && <WeekStrip day={day} context={context} />}
+            <ScrollView key={view} contentContainerStyle={styles.period}>
+              <PeriodView view={view} day={day} mode={mode} context={context} onChange={showDay} />
+              {view !== 'day' && <LoggingHint />}
+            </ScrollView>
+          </View>
+          {focusDay === today && <Prompt />}
+          <View style={styles.dock}>
+            <TemplateStrip catalog={context.catalog} />
+            <AddButton label={t('common.add')} onPress={() => setAddingTo(focusDay)} />
+          </View>
+          {addingTo && <QuickAddSheet day={addingTo} catalog={context.catalog} onClose={() => setAddingTo(null)} />}
+        </DragLayer>
+      )}
+    </Screen>
+  );
+};
 
 export default CalendarScreen;

@@ -1,0 +1,63 @@
+import { type FC, type ReactNode, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import Animated from 'react-native-reanimated';
+import { useMeasuredWidth } from '../../hooks';
+import { useSwipe } from './useSwipe';
+
+interface Props {
+  /** The page before, the page in view and the page after. */
+  pages: [string, string, string];
+  renderPage: (page: string, isSwiping: boolean) => ReactNode;
+  onSwipe: (step: number) => void;
+  tallestRatio?: number;
+}
+
+/** A page that is still wanted stays in its slot, already drawn; a new one takes over a slot that has come free. */
+function useSlots(pages: string[]): string[] {
+  const [slots, setSlots] = useState(pages);
+  const arriving = pages.filter((page) => !slots.includes(page));
+  if (arriving.length === 0) {
+    return slots;
+  }
+  const leaving = slots.filter((page) => !pages.includes(page)).sort();
+  const refilled = slots.map((page) => arriving[leaving.indexOf(page)] ?? page);
+  setSlots(refilled);
+  return refilled;
+}
+
+const Pager: FC<Props> = ({ pages, renderPage, onSwipe, tallestRatio }) => {
+  const [width, onLayout] = useMeasuredWidth();
+  const { gesture, trackStyle, restingPlace, isSwiping } = useSwipe(width, onSwipe);
+  const slots = useSlots(pages);
+  const maxHeight = tallestRatio && width > 0 ? width * tallestRatio : undefined;
+
+  return (
+    <GestureDetector gesture={gesture} touchAction="pan-y">
+      <View onLayout={onLayout} collapsable={false} style={[styles.window, { maxHeight }]}>
+        <Animated.View style={[styles.grow, trackStyle]}>
+          {slots.map((page, slot) => {
+            const offset = pages.indexOf(page) - 1;
+            return (
+              <View
+                key={slot}
+                aria-hidden={offset !== 0}
+                style={[offset === 0 ? styles.grow : styles.waiting, { left: `${(restingPlace + offset) * 100}%` }]}
+              >
+                {renderPage(page, isSwiping)}
+              </View>
+            );
+          })}
+        </Animated.View>
+      </View>
+    </GestureDetector>
+  );
+};
+
+const styles = StyleSheet.create({
+  window: { flexGrow: 1, overflow: 'hidden' },
+  grow: { flexGrow: 1 },
+  waiting: { position: 'absolute', top: 0, bottom: 0, width: '100%' },
+});
+
+export default Pager;

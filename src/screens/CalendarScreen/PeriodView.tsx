@@ -1,0 +1,52 @@
+import type { FC } from 'react';
+import type { CalendarMode, CalendarView } from '../../calendar/types';
+import { type Day, periodRange, shiftPeriod } from '../../dates';
+import DayPage from './day/DayPage';
+import Legend from './month/Legend';
+import MonthPage from './month/MonthPage';
+import WeekdayNames from './month/WeekdayNames';
+import Pager from './Pager';
+import type { CalendarContext } from './types';
+import WeekPage from './week/WeekPage';
+
+interface Props {
+  view: CalendarView;
+  day: Day;
+  mode: CalendarMode;
+  context: CalendarContext;
+  onChange: (day: Day) => void;
+}
+
+const PAGES = { month: MonthPage, week: WeekPage, day: DayPage };
+
+/** Beyond this height for its width, a month's tiles would look stretched. */
+const TALLEST_MONTH = 1.15;
+
+/** The period in view, with the one before and the one after ready to be swiped in. */
+const PeriodView: FC<Props> = ({ view, day, mode, context, onChange }) => {
+  const Page = PAGES[view];
+  const { from } = periodRange(view, day, context.format.weekStart);
+  return (
+    <>
+      {view === 'month' && <WeekdayNames />}
+      <Pager
+        pages={[shiftPeriod(view, from, -1), from, shiftPeriod(view, from, 1)]}
+        tallestRatio={view === 'month' ? TALLEST_MONTH : undefined}
+        onSwipe={(step) => onChange(shiftPeriod(view, day, step))}
+        renderPage={(start, isSwiping) => (
+          <Page
+            start={start}
+            mode={mode}
+            context={context}
+            isInView={start === from}
+            // A month takes too long to draw once a swipe has begun.
+            isDrawn={view === 'month' || start === from || isSwiping}
+          />
+        )}
+      />
+      {view === 'month' && <Legend mode={mode} />}
+    </>
+  );
+};
+
+export default PeriodView;

@@ -1,0 +1,27 @@
+import { StyleSheet } from 'react-native';
+import { colors, layouts, spacing, typography } from '../../../constants/theme';
+
+/** The space on each side of a tile, which still counts as the tile when tapped. */
+export const CELL_MARGIN = 2;
+
+export const styles = StyleSheet.create({
+  weekdays: { flexDirection: 'row', paddingHorizontal: 6, paddingVertical: 3 },
+  weekday: { ...typography.caption, flex: 1, textAlign: 'center' },
+  grid: { flexGrow: 1, paddingHorizontal: 6, paddingVertical: 1 },
+  row: { flexGrow: 1, flexBasis: 54 + 2 * CELL_MARGIN, flexDirection: 'row' },
+  cell: { flex: 1, margin: CELL_MARGIN },
+  outsideDay: { color: colors.faintText },
+  streakSpan: { position: 'absolute', top: 0, bottom: 0, pointerEvents: 'none' },
+  legend: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    columnGap: 14,
+    paddingHorizontal: spacing.small,
+    paddingTop: spacing.tight,
+  },
+  key: { ...layouts.row, gap: spacing.tight, minHeight: 20 },
+  swatch: { width: 11, height: 11, borderRadius: 3 },
+  streakSwatch: { borderWidth: 2, borderColor: colors.error },
+  markSwatch: { marginHorizontal: -2, transform: [{ scale: 0.8 }] },
+});

@@ -1,0 +1,54 @@
+import { StyleSheet } from 'react-native';
+import { bandColors, colors, layouts, radii } from '../../../constants/theme';
+import type { TileTone } from './tileOf';
+
+export const toneColors: Record<TileTone, { fill: string; text: string }> = {
+  ...bandColors,
+  trained: { fill: colors.accentFill, text: colors.text },
+  plain: { fill: colors.card, text: colors.text },
+};
+
+const MARK = 20;
+
+export const styles = StyleSheet.create({
+  tile: { justifyContent: 'space-between', minHeight: 54, padding: 2, borderRadius: radii.tile },
+  date: { alignSelf: 'flex-start', minWidth: 18, paddingVertical: 2, fontSize: 12, textAlign: 'center' },
+  today: {
+    borderRadius: 9,
+    overflow: 'hidden',
+    backgroundColor: colors.accentFill,
+    color: colors.text,
+    fontWeight: '700',
+  },
+  todayOnAccent: { backgroundColor: colors.text, color: colors.accentFill },
+  duration: { paddingLeft: 2, paddingBottom: 1, fontSize: 11 },
+  narrowDuration: { paddingLeft: 0, fontSize: 9.5 },
+  hours: { fontWeight: '700' },
+  ratingStep: { position: 'absolute', right: 0, bottom: 17 },
+  plus: { position: 'absolute', alignSelf: 'center', top: '48%' },
+  cornerMark: { position: 'absolute', top: 2, right: 1 },
+  mark: { ...layouts.centered, width: MARK, height: MARK, borderRadius: MARK / 2 },
+  plannedMark: { borderWidth: 1, borderStyle: 'dashed' },
+  strike: { position: 'absolute', width: MARK, height: 1.5, transform: [{ rotate: '-45deg' }] },
+  count: {
+    position: 'absolute',
+    right: -2,
+    bottom: -5,
+    minWidth: 11,
+    borderRadius: 6,
+    overflow: 'hidden',
+    backgroundColor: colors.divider,
+    color: colors.text,
+    fontSize: 9,
+    fontWeight: '700',
+    textAlign: 'center',
+  },
+  streak: {
+    ...layouts.cover,
+    margin: -1,
+    borderWidth: 2,
+    borderRadius: radii.tile + 3,
+    borderColor: colors.error,
+    pointerEvents: 'none',
+  },
+});
