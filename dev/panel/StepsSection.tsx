@@ -47,8 +47,9 @@ const StepsSection: FC = () => {
           ))}
         </select>
       </div>
+      <p>The app reads it while steps are on in Settings.</p>
       <p>
-        Read while steps are on in Settings. Permission requests: {timesAsked}. Health app opened: {timesOpened}.
+        Permission requests: {timesAsked}. Health app opened: {timesOpened}.
       </p>
     </section>
   );

@@ -21,7 +21,7 @@ const WidgetSection: FC = () => {
         <WidgetPreview size="medium" face={day.medium} onTap={open} />
         <WidgetPreview size="small" face={day.small} onTap={open} />
         <label>
-          With the app left closed, as it looks
+          With the app left closed
           <select value={daysAhead} onChange={({ target }) => setDaysAhead(Number(target.value))}>
             <option value={0}>now</option>
             <option value={1}>tomorrow</option>
