@@ -1,6 +1,50 @@
-import type { FC } from 'react';
-import { Screen } from '../../components';
+import { useIsFocused } from '@react-navigation/native';
+import { type FC, useEffect } from 'react';
+import { Button, Footer, IconButton, Screen, ScreenHeader } from '../../components';
+import { useLocale, useToday } from '../../hooks';
+import { useIndicator } from '../../hooks/useIndicators';
+import type { StackProps } from '../../navigation/types';
+import History from './History';
 
-const IndicatorScreen: FC = () => <Screen />;
+const IndicatorScreen: FC<StackProps<'Indicator'>> = ({ navigation, route }) => {
+  const { id } = route.params;
+  const { t } = useLocale();
+  const today = useToday();
+  const indicator = useIndicator(id);
+  const hasNothingToShow = useIsFocused() && indicator === null;
+
+  useEffect(() => {
+    if (hasNothingToShow) {
+      navigation.goBack();
+    }
+  }, [hasNothingToShow, navigation]);
+
+  if (!indicator) {
+    return <Screen />;
+  }
+  return (
+    <Screen>
+      <ScreenHeader
+        title={indicator.name}
+        exit="back"
+        action={
+          <IconButton
+            icon="pencil-outline"
+            label={t('indicators.edit')}
+            onPress={() => navigation.navigate('IndicatorForm', { id })}
+          />
+        }
+      />
+      <History indicator={indicator} />
+      <Footer>
+        <Button
+          icon="plus"
+          label={t('indicators.addValue')}
+          onPress={() => navigation.navigate('IndicatorValueForm', { date: today, indicatorId: id })}
+        />
+      </Footer>
+    </Screen>
+  );
+};
 
 export default IndicatorScreen;

@@ -1,0 +1,15 @@
+import type { FC } from 'react';
+import { StyleSheet, Text, type TextProps } from 'react-native';
+import { colors, COMPACT_FONT_SCALE } from '../../constants/theme';
+
+export const CHART_FONT_SIZE = 11;
+
+const ChartLabel: FC<TextProps> = ({ style, ...text }) => (
+  <Text numberOfLines={1} maxFontSizeMultiplier={COMPACT_FONT_SCALE} {...text} style={[styles.label, style]} />
+);
+
+const styles = StyleSheet.create({
+  label: { color: colors.secondaryText, fontSize: CHART_FONT_SIZE },
+});
+
+export default ChartLabel;
