@@ -12,8 +12,8 @@ export const SPANS = ['month', 'halfYear', 'year', 'all'] as const;
 export type Span = (typeof SPANS)[number];
 
 const MONTHS_IN_SPAN = { month: 1, halfYear: 6, year: 12 };
-// An average this much smaller than the values is what rounding leaves of 0.1 + 0.2 − 0.3.
-const ROUNDING_NOISE = 1e-13;
+const AVERAGE_DIGITS = 3;
+const MAX_FIXED_DIGITS = 100;
 
 export interface Series {
   /** Oldest first. */
@@ -40,11 +40,16 @@ export async function readSeries(sql: Sql, indicatorId: string, span: Span, toda
   return { values, range: span === 'all' ? { from: first, to: last } : { from, to: last > today ? last : today } };
 }
 
+/** Keeps the decimals that give the spread three digits: 74.37 between 72 and 76. Adding zero turns -0 into 0. */
+function roundAverage(mean: number, { lowest, highest }: Extent): number {
+  const digits = Math.max(0, AVERAGE_DIGITS - Math.ceil(Math.log10(highest - lowest)));
+  return digits > MAX_FIXED_DIGITS ? mean : Number(mean.toFixed(digits)) + 0;
+}
+
 /** For at least one value. */
 export function summarizeValues(values: readonly IndicatorValue[]): Extent & { average: number } {
-  const { lowest, highest } = extentOf(values);
+  const extent = extentOf(values);
   // Dividing first keeps the sum of very large values finite.
   const mean = sumBy(values, ({ value }) => value / values.length);
-  const isNoise = Math.abs(mean) < Math.min(-lowest, highest) * ROUNDING_NOISE;
-  return { lowest, highest, average: isNoise ? 0 : Math.min(highest, Math.max(lowest, mean)) };
+  return { ...extent, average: Math.min(extent.highest, Math.max(extent.lowest, roundAverage(mean, extent))) };
 }

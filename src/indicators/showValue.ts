@@ -9,17 +9,17 @@ const superscript = (exponent: number): string =>
   String(exponent).replace(/./g, (character) => SUPERSCRIPT_DIGITS[Number(character)] ?? '⁻');
 
 /** Any finite number, short enough to read and never rounded to 0: "74.2", "0.00004", "1.5 × 10²¹". */
-export function showNumber(value: number, format: Format, significantDigits = SIGNIFICANT_DIGITS): string {
+export function showNumber(value: number, format: Format): string {
   const [mantissa, exponent] = value
-    .toExponential(significantDigits - 1)
+    .toExponential(SIGNIFICANT_DIGITS - 1)
     .split('e')
     .map(Number);
   if (exponent < PLAIN_EXPONENTS.least || exponent > PLAIN_EXPONENTS.most) {
-    return `${format.number(mantissa, significantDigits - 1)}\u00a0×\u00a010${superscript(exponent)}`;
+    return `${format.number(mantissa, SIGNIFICANT_DIGITS - 1)}\u00a0×\u00a010${superscript(exponent)}`;
   }
-  return format.number(value, Math.max(MIN_FRACTION_DIGITS, significantDigits - 1 - exponent));
+  return format.number(value, Math.max(MIN_FRACTION_DIGITS, SIGNIFICANT_DIGITS - 1 - exponent));
 }
 
 /** "74.2 kg" */
-export const showValue = (value: number, unit: string, format: Format, significantDigits?: number): string =>
-  `${showNumber(value, format, significantDigits)} ${unit}`.trim();
+export const showValue = (value: number, unit: string, format: Format): string =>
+  `${showNumber(value, format)} ${unit}`.trim();

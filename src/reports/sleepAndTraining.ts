@@ -1,5 +1,6 @@
-import { type DayRange, isWithin, periodRange, shiftDay } from '../dates';
+import { type DayRange, isWithin, listDays, periodRange } from '../dates';
 import { bandOf } from '../sleep/bands';
+import { groupBy } from '../utils/collections';
 import { compareWithin } from './comparisons';
 import { figuresOf, historyWithin } from './figures';
 import type { ReportRanges } from './periods';
@@ -20,13 +21,10 @@ function stretchOf(history: History, range: DayRange, unit: 'day' | 'week'): Str
 
 function listStretches(history: History, range: DayRange, request: ReportRequest): Stretch[] {
   const unit = request.unit === 'year' ? 'week' : 'day';
-  const stretches = [];
-  for (let from = range.from; from <= range.to;) {
-    const { to } = periodRange(unit, from, request.weekStart);
-    stretches.push(stretchOf(history, { from, to: to < range.to ? to : range.to }, unit));
-    from = shiftDay(to, 1);
-  }
-  return stretches;
+  const daysByStart = groupBy(listDays(range), (day) => periodRange(unit, day, request.weekStart).from);
+  return [...daysByStart.values()].map((days) =>
+    stretchOf(history, { from: days[0], to: days[days.length - 1] }, unit),
+  );
 }
 
 /** Widens the period when a question lacks data and the days before the period have nights to add. */

@@ -18,7 +18,7 @@ function varianceOfMean(sample: Sample): number {
   return sumBy(sample, (value) => (value - mean) ** 2) / (sample.length - 1) / sample.length;
 }
 
-/** Student's t for 95%, by its series in 1 / freedom. From 9 degrees of freedom on, it is within 0.0003. */
+/** Student's t for 95%, by its series in 1 / freedom. From 9 degrees of freedom on, it is within 0.0005. */
 export const criticalT = (freedom: number): number =>
   Z +
   (Z ** 3 + Z) / (4 * freedom) +

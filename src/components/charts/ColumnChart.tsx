@@ -3,6 +3,7 @@ import { PixelRatio, StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { colors, COMPACT_FONT_SCALE, layouts } from '../../constants/theme';
 import { useMeasuredWidth } from '../../hooks';
+import { groupBy } from '../../utils/collections';
 import Tappable from '../Tappable';
 import ChartLabel, { CHART_FONT_SIZE } from './ChartLabel';
 import { type Box, boxesPath } from './paths';
@@ -10,6 +11,7 @@ import { type Box, boxesPath } from './paths';
 interface Column {
   /** Null leaves a gap. */
   value: number | null;
+  color: string;
   figure: string;
   label: string;
   spokenLabel: string;
@@ -18,7 +20,6 @@ interface Column {
 
 interface Props {
   columns: readonly Column[];
-  color: string;
   summary: string;
 }
 
@@ -27,11 +28,11 @@ const TEXT_HEIGHT = 18;
 const SECOND_ROW_HEIGHT = 13;
 const SHORTEST_BAR = 4;
 const WIDEST_BAR = 24;
-const NARROW_COLUMN = 26;
+const NARROW_COLUMN = 32;
 const CHARACTER_WIDTH_EM = 0.55;
 
 /** Figures above rounded bars on faint tracks. Figures too long to sit side by side take turns on two rows. */
-const ColumnChart: FC<Props> = ({ columns, color, summary }) => {
+const ColumnChart: FC<Props> = ({ columns, summary }) => {
   const [width, onLayout] = useMeasuredWidth();
   const columnWidth = width / columns.length;
   const barWidth = Math.min(WIDEST_BAR, columnWidth * 0.6);
@@ -48,8 +49,8 @@ const ColumnChart: FC<Props> = ({ columns, color, summary }) => {
     height,
   });
   const tracks = columns.map((_, index) => bar(index, TRACK_HEIGHT));
-  const bars = columns.flatMap(({ value }, index) =>
-    value ? bar(index, Math.max(SHORTEST_BAR, (value / highest) * TRACK_HEIGHT)) : [],
+  const bars = columns.flatMap(({ value, color }, index) =>
+    value ? { color, ...bar(index, Math.max(SHORTEST_BAR, (value / highest) * TRACK_HEIGHT)) } : [],
   );
 
   return (
@@ -57,7 +58,12 @@ const ColumnChart: FC<Props> = ({ columns, color, summary }) => {
       <View accessible role="img" aria-label={summary} style={styles.bars}>
         <Svg width={width} height={TRACK_HEIGHT}>
           <Path d={boxesPath(tracks, barWidth)} fill={colors.raised} />
-          <Path d={boxesPath(bars, barWidth)} fill={color} />
+          {Array.from(
+            groupBy(bars, ({ color }) => color),
+            ([color, boxes]) => (
+              <Path key={color} d={boxesPath(boxes, barWidth)} fill={color} />
+            ),
+          )}
         </Svg>
       </View>
       {columns.map(({ figure, label, spokenLabel, onPress }, index) => (

@@ -12,7 +12,7 @@ interface Props {
   width: number;
 }
 
-const LABEL_ROOM = 52;
+const LABEL_ROOM = 48;
 // A label is centred in a box wider than it needs, so that large text is not cut short.
 const BOX_WIDTH = 72;
 // How near to a side a label's middle may come. The rest of it hangs into the card's padding.

@@ -18,7 +18,7 @@ export interface ValueAxis {
 const INSET = 6;
 const ROUGH_STEPS = 5;
 const ROUND_FACTORS = [1, 2, 5];
-const FLAT_RELATIVE_STEP = 0.01;
+const FLAT_RELATIVE_STEP = 0.1;
 // Finer steps would give ticks whose labels read the same.
 const FINEST_RELATIVE_STEP = 2e-6;
 const FINEST_STEP = 1e-315;

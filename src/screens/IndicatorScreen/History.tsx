@@ -13,7 +13,7 @@ interface Props {
   indicator: Indicator;
 }
 
-const PAGE = 30;
+const PAGE = 20;
 
 /** The chart, and beneath it every value, newest first and read as the list scrolls. */
 const History: FC<Props> = ({ indicator }) => {
@@ -33,7 +33,7 @@ const History: FC<Props> = ({ indicator }) => {
       ) : (
         <SpanChart indicator={indicator} openingSpan={openingSpan(entries.slice(0, PAGE), today)} />
       )}
-      <Section title={t(entries.length === 0 ? 'indicators.noValues' : 'indicators.values')} />
+      {entries.length > 0 && <Section title={t('indicators.values')} />}
     </View>
   );
 

@@ -11,8 +11,6 @@ interface Props {
   values: readonly IndicatorValue[];
 }
 
-const AVERAGE_DIGITS = 3;
-
 const SeriesFigures: FC<Props> = ({ values }) => {
   const { t, format } = useLocale();
   const figures = summarizeValues(values);
@@ -21,9 +19,7 @@ const SeriesFigures: FC<Props> = ({ values }) => {
       {(['lowest', 'average', 'highest'] as const).map((name) => (
         <View key={name} accessible style={styles.figure}>
           <Text style={typography.caption}>{t(`indicators.${name}`)}</Text>
-          <Text style={typography.heading}>
-            {showNumber(figures[name], format, name === 'average' ? AVERAGE_DIGITS : undefined)}
-          </Text>
+          <Text style={typography.heading}>{showNumber(figures[name], format)}</Text>
         </View>
       ))}
     </View>

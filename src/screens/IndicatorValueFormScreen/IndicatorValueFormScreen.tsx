@@ -30,7 +30,14 @@ const IndicatorValueFormScreen: FC<StackProps<'IndicatorValueForm'>> = ({ route:
   }
   const { date = today, indicatorId = overviews[0].indicator.id } = { ...params, ...stored };
   const value = stored ? format.editableNumber(stored.value) : '';
-  return <ValueForm overviews={overviews} stored={stored} initial={{ indicatorId, date, value }} />;
+  return (
+    <ValueForm
+      overviews={overviews}
+      stored={stored}
+      initial={{ indicatorId, date, value }}
+      isIndicatorFixed={'date' in params && params.indicatorId !== undefined}
+    />
+  );
 };
 
 export default IndicatorValueFormScreen;

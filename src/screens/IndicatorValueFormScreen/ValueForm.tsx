@@ -18,9 +18,11 @@ interface Props {
   overviews: IndicatorOverview[];
   stored: IndicatorValue | null;
   initial: ValueFields;
+  /** The form was opened for one indicator, and does not offer the others. */
+  isIndicatorFixed: boolean;
 }
 
-const ValueForm: FC<Props> = ({ overviews, stored, initial }) => {
+const ValueForm: FC<Props> = ({ overviews, stored, initial, isIndicatorFixed }) => {
   const core = useCore();
   const { t, format } = useLocale();
   const today = useToday();
@@ -43,15 +45,17 @@ const ValueForm: FC<Props> = ({ overviews, stored, initial }) => {
 
   return (
     <FormScreen
-      title={t(opened ? 'indicators.editValue' : 'indicators.addValue')}
+      title={isIndicatorFixed ? indicator.name : t(opened ? 'indicators.editValue' : 'indicators.addValue')}
       editor={editor}
       onDelete={opened ? () => deleteReading({ ...overviewOf(opened.indicatorId), entry: opened }) : undefined}
     >
-      <IndicatorChoice
-        indicators={overviews.map((overview) => overview.indicator)}
-        chosenId={chosen.value}
-        onChoose={chosen.onChange}
-      />
+      {!isIndicatorFixed && (
+        <IndicatorChoice
+          indicators={overviews.map((overview) => overview.indicator)}
+          chosenId={chosen.value}
+          onChoose={chosen.onChange}
+        />
+      )}
       <View style={styles.value}>
         <TextField
           control={control}

@@ -31,7 +31,7 @@ const ActivityShares: FC<Pick<Report, 'activities'>> = ({ activities }) => {
                 t('common.workoutCount', { count: sessions }),
                 distanceKm !== null && showFigure('distanceKm', distanceKm, format),
               )}
-              figure={format.hours(minutes)}
+              figure={minutes < 60 ? format.duration(minutes) : format.hours(minutes)}
               share={minutes / total}
               color={colors.accent}
             />

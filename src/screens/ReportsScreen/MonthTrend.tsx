@@ -1,12 +1,13 @@
 import type { FC } from 'react';
 import { Card } from '../../components';
 import { ColumnChart } from '../../components/charts';
-import { colors } from '../../constants/theme';
+import { bandColors, colors } from '../../constants/theme';
 import type { Day } from '../../dates';
 import { useLocale } from '../../hooks';
 import { NO_VALUE } from '../../i18n/createFormat';
 import { showBriefFigure, showFigure } from '../../reports/showFigure';
 import type { Report } from '../../reports/types';
+import { bandOf } from '../../sleep/bands';
 
 export const TREND_NAMES = ['sessions', 'minutes', 'distanceKm', 'averageNightMin'] as const;
 
@@ -16,6 +17,9 @@ interface Props {
   onOpen: (month: Day) => void;
 }
 
+const nightColor = (minutes: number): string =>
+  bandColors[bandOf({ durationMin: Math.round(minutes), rating: null })].fill;
+
 const MonthTrend: FC<Props> = ({ name, months, onOpen }) => {
   const { t, format } = useLocale();
   const title = t(`reports.trends.${name}`, { unit: t(`unitSymbols.${format.distanceUnit}`) });
@@ -23,6 +27,7 @@ const MonthTrend: FC<Props> = ({ name, months, onOpen }) => {
 
   const columns = months.map(({ start, figures: { [name]: value } }) => ({
     value,
+    color: name === 'averageNightMin' ? nightColor(value ?? 0) : colors.accent,
     figure: value === null ? NO_VALUE : showBriefFigure(name, value, format),
     label: format.heading(start, 'monthLetter'),
     spokenLabel: `${format.heading(start, 'month')}, ${value === null ? nothing : showFigure(name, value, format)}`,
@@ -36,7 +41,7 @@ const MonthTrend: FC<Props> = ({ name, months, onOpen }) => {
 
   return (
     <Card title={title}>
-      <ColumnChart columns={columns} color={colors.accent} summary={`${title}. ${extremes}`} />
+      <ColumnChart columns={columns} summary={`${title}. ${extremes}`} />
     </Card>
   );
 };

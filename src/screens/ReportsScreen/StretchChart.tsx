@@ -47,7 +47,7 @@ const StretchChart: FC<Props> = ({ unit, relation }) => {
         summary={`${caption}. ${describe(range, figures.averageNightMin, figures.minutes)}`}
         height={CHART_HEIGHT}
         range={range}
-        levels={layout.levels.map(({ y, minutes }) => ({ y, label: format.hours(minutes) }))}
+        levels={layout.levels.map(({ y, minutes }) => ({ y, label: minutes > 0 ? format.hours(minutes) : '' }))}
         onTouch={({ x }, width) => readAt(x, width)}
       >
         {(width) => (

@@ -34,6 +34,7 @@ export function layOutStretches({ range, stretches }: SleepAndTraining): Stretch
         y: nightRise(minutes).y,
         minutes,
       })),
+      { y: (NIGHTS_HEIGHT + TRAINING_TOP) / 2, minutes: 0 },
       { y: TRAINING_TOP + TRAINING_HEIGHT, minutes: trainingScaleMin },
     ],
     slotOf({ from, to }, width) {
