@@ -1,5 +1,6 @@
 import { shiftDay } from '../src/dates';
 import { anIndicator, aValue } from '../test/records';
+import { fingerOn } from './support/finger';
 import { expect, test } from './support/fixtures';
 import { tour } from './support/tour';
 
@@ -53,7 +54,39 @@ test('an indicator is created, filled, renamed and deleted', async ({ app }) => 
   expect(await storedValues(app)).toEqual([]);
 });
 
-test('ten thousand values draw as a few paths, and a touch reads one', async ({ app }) => {
+test('the Day view adds, edits and deletes values, creating indicators on the way', async ({ app }) => {
+  for (const [name, value] of [
+    ['Weight', '74,2'],
+    ['Mood', '4'],
+  ]) {
+    await app.open('/day/2027-03-20');
+    await app.button('Add').click();
+    await app.button('Indicator value').click();
+    await app.button('New indicator').click();
+    await app.field('Name').fill(name);
+    await app.save();
+    await expect(app.control('radio', name)).toBeChecked();
+    await app.field('Value').fill(value);
+    await app.save();
+    await expect(startingWith(app, name)).toBeVisible();
+  }
+
+  await app.dragBy(app.button('Mood 4'), -150, 0);
+  await expect(app.dialog).toContainText('Mood · 4 · 20 Mar 2027');
+  await app.confirm();
+  await app.button('Weight 74.2').click();
+  await app.field('Value').fill('75');
+  await app.save();
+  await expect(app.button('Weight 75')).toBeVisible();
+  expect(await storedValues(app)).toEqual([{ date: '2027-03-20', value: '75' }]);
+
+  await app.button('Weight 75').click();
+  await app.button('Delete').click();
+  await app.confirm();
+  await expect(app.control('heading', app.t('calendar.nothingLogged'))).toBeVisible();
+});
+
+test('ten thousand values draw as a few paths, a finger reads one or scrolls on', async ({ app }) => {
   const indicatorValues = Array.from({ length: 10_000 }, (_, age) => aValue(shiftDay('2027-03-23', -age), age));
   await app.openWith({ indicators: [anIndicator()], indicatorValues }, '/indicators');
   await startingWith(app, 'Weight').click();
@@ -61,8 +94,25 @@ test('ten thousand values draw as a few paths, and a touch reads one', async ({ 
   await app.tab('All').click();
   await expect(chart(app)).toHaveAccessibleName(/highest 9,999 kg/);
   expect(await chart(app).locator('svg *').count()).toBeLessThan(12);
-  await app.dragBy(chart(app), -170, 0);
+
+  const finger = await fingerOn(app.page);
+  const middle = await app.centreOf(chart(app));
+  for (const end of [
+    { ...middle, x: 20 },
+    { ...middle, y: 70 },
+  ]) {
+    await finger.down(middle);
+    await finger.moveTo(end);
+    await finger.up();
+  }
+  await expect(app.tab('All')).not.toBeInViewport();
   await expect(reading(app)).toHaveText('9,999 kgSun 7 Nov 1999');
+
+  await app.page.mouse.move(middle.x, middle.y);
+  await expect(async () => {
+    await app.page.mouse.wheel(0, 900);
+    await expect(startingWith(app, '50 kg')).toBeVisible({ timeout: 200 });
+  }).toPass({ intervals: [100] });
 });
 
 tour('indicators', async (app) => {
@@ -121,4 +171,11 @@ tour('indicators', async (app) => {
   await app.button(t('common.delete')).click();
   await app.dialog.waitFor();
   await app.inspect('indicator-delete');
+
+  await app.open('/day/2027-03-22');
+  await startingWith(app, 'Particles').first().scrollIntoViewIfNeeded();
+  await app.inspect('indicator-day');
+  await startingWith(app, 'Particles').first().click();
+  await app.field(t('indicators.value')).waitFor();
+  await app.inspect('indicator-value-edit');
 });

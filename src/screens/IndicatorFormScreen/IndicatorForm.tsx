@@ -1,4 +1,5 @@
-import { type FC, useState } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { type FC, useRef, useState } from 'react';
 import { Text } from 'react-native';
 import { FormScreen, TextField } from '../../components';
 import { typography } from '../../constants/theme';
@@ -7,21 +8,25 @@ import { deleteIndicator, saveIndicator } from '../../indicators/actions';
 import { indicatorFormSchema } from '../../indicators/forms';
 import { countValues } from '../../indicators/storage';
 import type { Indicator } from '../../indicators/types';
+import type { StackProps } from '../../navigation/types';
 
 interface Props {
   stored: Indicator | null;
 }
 
 const IndicatorForm: FC<Props> = ({ stored }) => {
+  const navigation = useNavigation<StackProps<'IndicatorForm'>['navigation']>();
   const core = useCore();
   const { t } = useLocale();
   const askToDelete = useAskToDelete();
   // Kept, so that the form does not change while it slides away after Delete.
   const [opened] = useState(stored);
+  const isDeleted = useRef(false);
   const editor = useEditor({
     schema: indicatorFormSchema,
     initial: { name: opened?.name ?? '', unit: opened?.unit ?? '' },
     save: (draft) => saveIndicator(core, draft, opened?.id),
+    leave: () => (isDeleted.current ? navigation.popToTop() : navigation.goBack()),
   });
   const { control } = editor.form;
 
@@ -31,6 +36,7 @@ const IndicatorForm: FC<Props> = ({ stored }) => {
     const isConfirmed = await askToDelete(t('indicators.deleteTitle', { name }), message);
     if (isConfirmed) {
       await deleteIndicator(core, id);
+      isDeleted.current = true;
     }
     return isConfirmed;
   }

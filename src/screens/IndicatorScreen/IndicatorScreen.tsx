@@ -1,5 +1,4 @@
-import { useIsFocused } from '@react-navigation/native';
-import { type FC, useEffect } from 'react';
+import type { FC } from 'react';
 import { Button, Footer, IconButton, Screen, ScreenHeader } from '../../components';
 import { useLocale, useToday } from '../../hooks';
 import { useIndicator } from '../../hooks/useIndicators';
@@ -11,13 +10,6 @@ const IndicatorScreen: FC<StackProps<'Indicator'>> = ({ navigation, route }) => 
   const { t } = useLocale();
   const today = useToday();
   const indicator = useIndicator(id);
-  const hasNothingToShow = useIsFocused() && indicator === null;
-
-  useEffect(() => {
-    if (hasNothingToShow) {
-      navigation.goBack();
-    }
-  }, [hasNothingToShow, navigation]);
 
   if (!indicator) {
     return <Screen />;

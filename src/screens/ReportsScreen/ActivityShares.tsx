@@ -1,5 +1,5 @@
 import { type FC, useState } from 'react';
-import { Button, Card, IconBadge, type IconName } from '../../components';
+import { Button, Card, IconBadge } from '../../components';
 import { BarRow } from '../../components/charts';
 import { colors } from '../../constants/theme';
 import { useCatalog, useLocale } from '../../hooks';
@@ -25,7 +25,7 @@ const ActivityShares: FC<Pick<Report, 'activities'>> = ({ activities }) => {
           .map(({ activityTypeId, sessions, minutes, distanceKm }) => (
             <BarRow
               key={activityTypeId}
-              icon={<IconBadge icon={activityIcon({ activityTypeId }, catalog) as IconName} />}
+              icon={<IconBadge icon={activityIcon({ activityTypeId }, catalog)} />}
               label={workoutTitle({ activityTypeId, templateId: null }, catalog, t)}
               detail={joinDetails(
                 t('common.workoutCount', { count: sessions }),

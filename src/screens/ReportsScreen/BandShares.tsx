@@ -6,12 +6,12 @@ import { bandColors } from '../../constants/theme';
 import { useLocale } from '../../hooks';
 import type { Report } from '../../reports/types';
 import { BANDS } from '../../sleep/bands';
+import { describeBand } from '../../sleep/describe';
 import { sumBy } from '../../utils/collections';
-import { showBandLimits } from './BandLegend';
 import { styles } from './styles';
 
 const BandShares: FC<Pick<Report, 'nightsByBand'>> = ({ nightsByBand }) => {
-  const { t, format } = useLocale();
+  const { t } = useLocale();
   const total = sumBy(BANDS, (band) => nightsByBand[band].length);
   return (
     <Card title={t('reports.byBand')}>
@@ -19,7 +19,7 @@ const BandShares: FC<Pick<Report, 'nightsByBand'>> = ({ nightsByBand }) => {
         <BarRow
           key={band}
           label={t(`bands.${band}`)}
-          detail={showBandLimits(band, format)}
+          detail={describeBand(band, t)}
           figure={t('common.nightCount', { count: nightsByBand[band].length })}
           share={nightsByBand[band].length / total}
           color={bandColors[band].fill}
