@@ -9,7 +9,7 @@ const NOTES = ['Woke up twice', 'Late dinner', 'Too warm', 'Early train', 'Read 
 export function sampleNights(days: Day[], zone: string, dice: Dice, loggedShare: number): SleepEntry[] {
   let roughNightsLeft = 0;
   return days.flatMap((nightDate) => {
-    roughNightsLeft = dice.chance(0.07) ? dice.between(1, 4) : Math.max(0, roughNightsLeft - 1);
+    roughNightsLeft = roughNightsLeft < -5 && dice.chance(0.09) ? dice.between(1, 3) : roughNightsLeft - 1;
     if (!dice.chance(loggedShare)) {
       return [];
     }

@@ -1,4 +1,4 @@
-import { dayOfMonth, shiftDay, type Weekday, weekdayOf } from '../dates';
+import { dayOfMonth, daysBetween, shiftDay, type Weekday, weekRange } from '../dates';
 import type { CalendarDay } from './types';
 
 export const DAYS_IN_WEEK = 7;
@@ -8,7 +8,7 @@ export type GridCell = CalendarDay | number;
 
 export function monthRows(days: readonly CalendarDay[], weekStart: Weekday): GridCell[][] {
   const first = days[0].date;
-  const leading = (weekdayOf(first) - weekStart + DAYS_IN_WEEK) % DAYS_IN_WEEK;
+  const leading = daysBetween(weekRange(first, weekStart).from, first);
   const cellAt = (index: number): GridCell => days[index] ?? dayOfMonth(shiftDay(first, index));
   return Array.from({ length: Math.ceil((leading + days.length) / DAYS_IN_WEEK) }, (_row, row) =>
     Array.from({ length: DAYS_IN_WEEK }, (_column, column) => cellAt(row * DAYS_IN_WEEK + column - leading)),

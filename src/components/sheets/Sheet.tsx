@@ -30,6 +30,7 @@ const Sheet: FC<Props> = ({ title, onClose, children }) => {
           animationConfigs={SLIDE}
           topInset={insets.top + spacing.large}
           enablePanDownToClose
+          overDragResistanceFactor={0}
           // Otherwise turning a picker's wheel would drag the sheet.
           enableContentPanningGesture={false}
           backdropComponent={SheetBackdrop}

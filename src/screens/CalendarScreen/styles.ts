@@ -3,8 +3,8 @@ import { colors, layouts, spacing, surfaces, typography } from '../../constants/
 
 export const styles = StyleSheet.create({
   switches: { gap: 6, paddingHorizontal: spacing.gutter, paddingBottom: spacing.tight },
-  modes: { flexDirection: 'row', justifyContent: 'center', gap: 6, marginHorizontal: -spacing.small },
-  mode: { flexGrow: 1, maxWidth: 132, paddingHorizontal: 6 },
+  modes: { flexDirection: 'row', justifyContent: 'center', gap: 6 },
+  mode: { flexGrow: 1, paddingHorizontal: 5 },
   period: { flexGrow: 1 },
   dock: { ...layouts.row, gap: spacing.small, paddingTop: 6, paddingRight: spacing.gutter },
 
