@@ -25,6 +25,8 @@ describe('a file that is no backup', () => {
     ['no bytes', '', 'The file is empty.'],
     ['only white space', '\ufeff \r\n', 'The file is empty.'],
     ['half a backup', GOOD.slice(0, 200), 'cut off'],
+    ['a backup under a comment', `// mine\n${GOOD}`, 'damaged'],
+    ['a backup cut inside a letter', Buffer.from(GOOD).subarray(0, GOOD.indexOf('é') + 1), 'cut off'],
     ['a CSV', 'date,minutes\n2027-03-01,30\n', 'not a Duskstride backup'],
     ['a photo', new Uint8Array([0xff, 0xd8, 0xff, 0xe0, 0, 0x10]), 'not a Duskstride backup'],
     ['another app’s JSON', '{"workouts":[]}', 'not a Duskstride backup'],
@@ -128,12 +130,13 @@ describe('a backup saved again by an editor reads the same', () => {
 });
 
 test.each([
-  '2027-03-01T06:00:00Z',
-  '2027-03-01T06:00:00.000Z',
-  '2027-03-01T11:45:00.123456+05:45',
-  '2027-03-01T07:00+01:00',
-])('the datetime %s is kept as it was written', async (wakeTime) => {
-  const night = aNight('2027-03-01', 450, { wakeTime });
-  const backup = await readBackup(aFile(aBackupText({ exportedAt: wakeTime, sleepEntries: [night] })));
-  expect(backup.records.sleepEntries).toEqual([night]);
+  ['2027-03-01T06:00:00Z', '2027-03-01T06:00:00Z'],
+  ['2027-03-01T06:00:00.000Z', '2027-03-01T06:00:00.000Z'],
+  ['2027-03-01T11:45:00.123456+05:45', '2027-03-01T11:45:00.123456+05:45'],
+  ['2027-03-01T07:00+01:00', '2027-03-01T07:00:00+01:00'],
+  ['2027-03-01 01:00:00-0500', '2027-03-01T01:00:00-05:00'],
+])('the datetime %s is stored as %s', async (written, stored) => {
+  const sleepEntries = [aNight('2027-03-01', 450, { wakeTime: written })];
+  const backup = await readBackup(aFile(aBackupText({ exportedAt: written, sleepEntries })));
+  expect(backup).toMatchObject({ exportedAt: stored, records: { sleepEntries: [{ wakeTime: stored }] } });
 });

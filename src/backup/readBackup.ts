@@ -14,7 +14,8 @@ const outlineSchema = z.object({
   settings: settingsSchema.partial(),
 });
 
-const STARTS_AS_JSON_OBJECT = /^\s*\{\s*("|$)/;
+// It starts as a JSON object does, or has a backup's version somewhere in it.
+const WAS_A_BACKUP = /^\s*\{\s*("|$)|"schemaVersion"/;
 
 function parseJson(text: string): unknown {
   try {
@@ -23,7 +24,7 @@ function parseJson(text: string): unknown {
     if (text.trim() === '') {
       throw new BackupRefusal({ cause: 'empty' });
     }
-    throw new BackupRefusal({ cause: STARTS_AS_JSON_OBJECT.test(text) ? 'cutOff' : 'foreign' });
+    throw new BackupRefusal({ cause: WAS_A_BACKUP.test(text) ? 'cutOff' : 'foreign' });
   }
 }
 

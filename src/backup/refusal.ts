@@ -1,7 +1,7 @@
 import type { Format } from '../i18n/createFormat';
 import type { Translate } from '../i18n/translations';
 import { MAX_FILE_MEGABYTES } from '../services/files';
-import { explainProblem } from '../validation/problems';
+import { explainProblem, problem } from '../validation/problems';
 import type { ListName } from './records';
 
 type FileFault = 'oversized' | 'unreadable' | 'notText' | 'empty' | 'cutOff' | 'foreign' | 'tooNew';
@@ -36,6 +36,14 @@ function describeRecord({ list, position, id }: RecordPlace, t: Translate, forma
   return typeof id === 'string' && id !== '' ? `${record} (${id.slice(0, MAX_SHOWN_ID_LENGTH)})` : record;
 }
 
+function describeProblem(fault: FieldFault, t: Translate, format: Format): string {
+  if (fault.cause !== 'invalid') {
+    return t(`backup.faults.${fault.cause}`);
+  }
+  // Forms take dates from a picker, so only here does the spelling need saying.
+  return fault.problem === problem('notADate') ? t('backup.faults.notADate') : explainProblem(fault.problem, t, format);
+}
+
 export function explainRefusal({ fault }: BackupRefusal, t: Translate, format: Format): string {
   if (!('field' in fault)) {
     return t(`backup.faults.${fault.cause}`, { limit: MAX_FILE_MEGABYTES });
@@ -43,6 +51,6 @@ export function explainRefusal({ fault }: BackupRefusal, t: Translate, format: F
   return t('backup.faults.inField', {
     place: fault.record ? describeRecord(fault.record, t, format) : t('backup.title'),
     field: fault.field,
-    problem: fault.cause === 'invalid' ? explainProblem(fault.problem, t, format) : t(`backup.faults.${fault.cause}`),
+    problem: describeProblem(fault, t, format),
   });
 }

@@ -27,8 +27,17 @@ export const dayField = z.iso
     problem('yearRange', yearOf(SUPPORTED_DAYS.from), yearOf(SUPPORTED_DAYS.to)),
   );
 export const timeField = z.iso.time({ precision: -1, error: problem('notATime'), abort: true });
-/** With or without seconds. */
+
+const storedDateTime = z.iso.datetime({ offset: true, abort: true });
+
+// What other programs write and can mean nothing else: a space for the T, no seconds, no colon in the offset.
+const respell = (text: string): string =>
+  text
+    .replace(' ', 'T')
+    .replace(/(T\d\d:\d\d)(?!:)/, '$1:00')
+    .replace(/([+-]\d\d)(\d\d)$/, '$1:$2');
+
 export const dateTimeField = z.union(
-  [z.iso.datetime({ offset: true, abort: true }), z.iso.datetime({ offset: true, precision: -1, abort: true })],
+  [storedDateTime, z.string().overwrite(respell).pipe(storedDateTime)],
   problem('notADate'),
 );
