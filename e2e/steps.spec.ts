@@ -86,5 +86,6 @@ tour('steps', async (app) => {
   }
   await app.open('/day/today');
   await expect(app.handle('today-steps')).toContainText('482');
+  await app.text(app.t('calendar.emptyDay')).first().waitFor();
   await app.inspect('steps-day');
 });
