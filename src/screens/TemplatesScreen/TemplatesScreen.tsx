@@ -1,7 +1,7 @@
 import { type FC, useMemo } from 'react';
 import { Text } from 'react-native';
-import { AddButton, Button, EmptyState, Screen, ScrollContent, TabHeader } from '../../components';
-import { typography } from '../../constants/theme';
+import { AddButton, Button, EmptyState, Icon, Screen, ScrollContent, TabHeader } from '../../components';
+import { colors, typography } from '../../constants/theme';
 import { useCatalog, useLocale } from '../../hooks';
 import type { TabProps } from '../../navigation/types';
 import { styles } from './styles';
@@ -19,7 +19,9 @@ const TemplatesScreen: FC<TabProps<'Templates'>> = ({ navigation }) => {
       {catalog && ids.length > 0 && (
         <>
           <ScrollContent style={styles.list}>
-            <Text style={typography.detail}>{t('templates.howToUse')}</Text>
+            <Text style={typography.detail}>
+              {t('templates.howToUse')} <Icon name="calendar-sync-outline" size={15} color={colors.accentText} />
+            </Text>
             {/* A new order starts a new list, so that the drag's offsets go in the same frame as the old order. */}
             <TemplateList key={ids.join()} ids={ids} catalog={catalog} />
           </ScrollContent>

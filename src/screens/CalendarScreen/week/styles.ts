@@ -24,7 +24,7 @@ export const styles = StyleSheet.create({
   axisTime: { ...typography.caption, fontSize: 11 },
   day: { padding: 2 },
   row: { flexDirection: 'row', borderRadius: radii.tile, backgroundColor: colors.card },
-  tile: { width: TILE_WIDTH },
+  tile: { width: TILE_WIDTH, minHeight: 58 },
   entries: {
     flex: 1,
     justifyContent: 'center',
