@@ -56,19 +56,19 @@ test.each([
   ['2026-03-23', 'Apr, Jul, Oct, 2027'],
   ['1927-03-23', '1940, 1960, 1980, 2000, 2020'],
 ])('from %s to 23 March 2027 the ticks are %s', (from, labels) => {
-  const ticks = timeTicks({ from, to: '2027-03-23' }, 6, format);
+  const ticks = timeTicks({ from, to: '2027-03-23' }, 300, format);
   expect(ticks.map(({ label }) => label).join(', ')).toBe(labels);
 });
 
 test('every range has at least one tick, and no more than fit', () => {
   const length = fc.oneof(fc.nat(60), fc.nat(1500), fc.nat(60_000));
   fc.assert(
-    fc.property(fc.nat(49_000), length, fc.integer({ min: 3, max: 14 }), (start, days, room) => {
+    fc.property(fc.nat(49_000), length, fc.integer({ min: 160, max: 700 }), (start, days, width) => {
       const range = { from: shiftDay('1900-01-01', start), to: shiftDay('1900-01-01', start + days) };
-      const ticks = timeTicks(range, room, format);
+      const ticks = timeTicks(range, width, format);
       expect(ticks.every(({ day }) => isWithin(day, range))).toBe(true);
       expect(ticks.length).toBeGreaterThan(0);
-      expect(ticks.length).toBeLessThanOrEqual(room + 1);
+      expect(ticks.length).toBeLessThanOrEqual(width / 40 + 1);
     }),
     { seed: 5, numRuns: 300 },
   );

@@ -15,7 +15,7 @@ export function showNumber(value: number, format: Format): string {
     .split('e')
     .map(Number);
   if (exponent < PLAIN_EXPONENTS.least || exponent > PLAIN_EXPONENTS.most) {
-    return `${format.number(mantissa, SIGNIFICANT_DIGITS - 1)}\u00a0×\u00a010${superscript(exponent)}`;
+    return `${format.number(mantissa, SIGNIFICANT_DIGITS - 1)} ×\u00a010${superscript(exponent)}`;
   }
   return format.number(value, Math.max(MIN_FRACTION_DIGITS, SIGNIFICANT_DIGITS - 1 - exponent));
 }

@@ -20,7 +20,7 @@ const BarRow: FC<Props> = ({ label, detail, figure, share, color, icon }) => (
     {icon}
     <View style={styles.body}>
       <View style={styles.texts}>
-        <View style={styles.names}>
+        <View style={icon ? layouts.fill : styles.namesInLine}>
           <Text style={styles.label}>{label}</Text>
           <Text style={styles.detail}>{detail}</Text>
         </View>
@@ -37,7 +37,7 @@ const styles = StyleSheet.create({
   row: { ...layouts.row, gap: spacing.medium, paddingVertical: 2 },
   body: { flex: 1, gap: spacing.tight },
   texts: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.small },
-  names: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 6 },
+  namesInLine: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 6 },
   label: { ...typography.detail, maxWidth: '100%', color: colors.text },
   detail: { ...typography.caption, maxWidth: '100%' },
   figure: { ...typography.label, maxWidth: '50%', textAlign: 'right' },

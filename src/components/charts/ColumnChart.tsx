@@ -1,11 +1,11 @@
 import type { FC } from 'react';
-import { PixelRatio, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
-import { colors, COMPACT_FONT_SCALE, layouts } from '../../constants/theme';
+import { colors, layouts } from '../../constants/theme';
 import { useMeasuredWidth } from '../../hooks';
 import { groupBy } from '../../utils/collections';
 import Tappable from '../Tappable';
-import ChartLabel, { CHART_FONT_SIZE } from './ChartLabel';
+import ChartLabel, { CHART_FONT_SIZE, chartFontScale } from './ChartLabel';
 import { type Box, boxesPath } from './paths';
 
 interface Column {
@@ -29,7 +29,7 @@ const SECOND_ROW_HEIGHT = 13;
 const SHORTEST_BAR = 4;
 const WIDEST_BAR = 24;
 const NARROW_COLUMN = 32;
-const CHARACTER_WIDTH_EM = 0.55;
+const CHARACTER_WIDTH_EM = 0.6;
 
 /** Figures above rounded bars on faint tracks. Figures too long to sit side by side take turns on two rows. */
 const ColumnChart: FC<Props> = ({ columns, summary }) => {
@@ -39,7 +39,7 @@ const ColumnChart: FC<Props> = ({ columns, summary }) => {
   const highest = Math.max(...columns.map(({ value }) => value ?? 0));
 
   const fontSize = CHART_FONT_SIZE - (columnWidth < NARROW_COLUMN ? 1 : 0);
-  const characterWidth = fontSize * CHARACTER_WIDTH_EM * Math.min(PixelRatio.getFontScale(), COMPACT_FONT_SCALE);
+  const characterWidth = fontSize * CHARACTER_WIDTH_EM * chartFontScale();
   const isCrowded = width > 0 && columns.some(({ figure }) => figure.length * characterWidth > columnWidth);
 
   const bar = (index: number, height: number): Box => ({

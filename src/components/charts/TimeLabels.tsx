@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { colors } from '../../constants/theme';
 import type { DayRange } from '../../dates';
 import { useLocale } from '../../hooks';
-import ChartLabel from './ChartLabel';
+import ChartLabel, { chartFontScale } from './ChartLabel';
 import { dayScale } from './scales';
 import { timeTicks } from './timeTicks';
 
@@ -12,7 +12,6 @@ interface Props {
   width: number;
 }
 
-const LABEL_ROOM = 48;
 // A label is centred in a box wider than it needs, so that large text is not cut short.
 const BOX_WIDTH = 72;
 // How near to a side a label's middle may come. The rest of it hangs into the card's padding.
@@ -24,7 +23,7 @@ const TimeLabels = ({ range, width }: Props) => {
   return (
     <View style={styles.axis}>
       {width > 0 &&
-        timeTicks(range, width / LABEL_ROOM, format).map(({ day, label }) => (
+        timeTicks(range, width / chartFontScale(), format).map(({ day, label }) => (
           <View key={day} style={[styles.tick, { left: xOf(day) - BOX_WIDTH / 2 }]}>
             <View style={styles.mark} />
             <ChartLabel style={{ left: Math.min(0, width - EDGE_ROOM - xOf(day)) }}>{label}</ChartLabel>

@@ -7,9 +7,14 @@ export interface TimeTick {
   label: string;
 }
 
-const DAYS_PER_UNIT: Record<PeriodUnit, number> = { day: 1, week: 7, month: daysInYear / 12, year: daysInYear };
+const UNITS: Record<PeriodUnit, { days: number; labelWidth: number }> = {
+  day: { days: 1, labelWidth: 56 },
+  week: { days: 7, labelWidth: 56 },
+  month: { days: daysInYear / 12, labelWidth: 42 },
+  year: { days: daysInYear, labelWidth: 42 },
+};
 
-const stridesOf = (unit: PeriodUnit, counts: number[]) => counts.map((count) => ({ unit, count }));
+const stridesOf = (unit: PeriodUnit, counts: number[]) => counts.map((count) => ({ unit, count, ...UNITS[unit] }));
 
 const STRIDES = [
   ...stridesOf('day', [1, 2, 3]),
@@ -25,11 +30,12 @@ function styleOf(unit: PeriodUnit, day: Day): DayStyle {
   return day.endsWith('-01-01') ? 'year' : 'shortMonth';
 }
 
-/** The starts of days, weeks, months or years: as many as fit, given room for this many labels. */
-export function timeTicks({ from, to }: DayRange, room: number, format: Format): TimeTick[] {
-  const daysPerLabel = (daysBetween(from, to) + 1) / room;
+/** The starts of days, weeks, months or years: as many as can be labelled in this width. */
+export function timeTicks({ from, to }: DayRange, width: number, format: Format): TimeTick[] {
+  const widthPerDay = width / (daysBetween(from, to) + 1);
   const { unit, count } =
-    STRIDES.find((stride) => stride.count * DAYS_PER_UNIT[stride.unit] >= daysPerLabel) ?? STRIDES[STRIDES.length - 1];
+    STRIDES.find((stride) => stride.count * stride.days * widthPerDay >= stride.labelWidth) ??
+    STRIDES[STRIDES.length - 1];
   const origin =
     unit === 'year'
       ? `${yearOf(from) - (yearOf(from) % count)}-01-01`

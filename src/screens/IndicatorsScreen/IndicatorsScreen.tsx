@@ -1,11 +1,10 @@
 import type { FC } from 'react';
-import { AddButton, Screen, ScrollContent, TabHeader } from '../../components';
+import { Button, Screen, ScrollContent, TabHeader } from '../../components';
 import NoIndicators from '../../components/NoIndicators';
 import { useLocale } from '../../hooks';
 import { useIndicatorOverviews } from '../../hooks/useIndicators';
 import type { TabProps } from '../../navigation/types';
 import IndicatorCard from './IndicatorCard';
-import { styles } from './styles';
 
 const IndicatorsScreen: FC<TabProps<'Indicators'>> = ({ navigation }) => {
   const { t } = useLocale();
@@ -13,15 +12,20 @@ const IndicatorsScreen: FC<TabProps<'Indicators'>> = ({ navigation }) => {
   return (
     <Screen isTab>
       <TabHeader title={t('tabs.Indicators')} />
-      <ScrollContent style={styles.list}>
+      <ScrollContent>
         {overviews?.length === 0 && <NoIndicators />}
         {overviews?.map((overview) => (
           <IndicatorCard key={overview.indicator.id} {...overview} />
         ))}
+        {overviews?.length ? (
+          <Button
+            kind="secondary"
+            icon="plus"
+            label={t('indicators.create')}
+            onPress={() => navigation.navigate('IndicatorForm')}
+          />
+        ) : null}
       </ScrollContent>
-      {overviews?.length ? (
-        <AddButton isFloating label={t('indicators.create')} onPress={() => navigation.navigate('IndicatorForm')} />
-      ) : null}
     </Screen>
   );
 };

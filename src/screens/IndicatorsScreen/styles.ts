@@ -1,9 +1,7 @@
 import { StyleSheet } from 'react-native';
-import { ADD_BUTTON_CLEARANCE } from '../../components';
 import { colors, layouts, spacing, surfaces, typography } from '../../constants/theme';
 
 export const styles = StyleSheet.create({
-  list: { paddingBottom: ADD_BUTTON_CLEARANCE },
   card: { ...surfaces.card, ...layouts.row, paddingRight: spacing.small },
   body: { ...layouts.row, flex: 1, gap: spacing.small, padding: 14, paddingRight: spacing.tight },
   texts: { flex: 1, gap: 2 },

@@ -36,6 +36,7 @@ const ReportsScreen: FC<TabProps<'Reports'>> = ({ navigation, route }) => {
           ) : (
             <EmptyState icon="chart-box-outline" title={t('reports.nothingLogged')} message={t('reports.emptyMessage')}>
               <Button
+                isCompact
                 label={t('reports.openCalendar')}
                 onPress={() => navigation.navigate('Calendar', { view: 'month', date: day.slice(0, 7) })}
               />

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { FC } from 'react';
-import { StyleSheet, Text } from 'react-native';
+import { Text } from 'react-native';
 import { EntryCard, Section, SwipeToDelete } from '../../../components';
 import { typography } from '../../../constants/theme';
 import type { Day } from '../../../dates';
@@ -12,6 +12,8 @@ import { readDayReadings } from '../../../indicators/storage';
 interface Props {
   day: Day;
 }
+
+const LONGEST_VALUE_BESIDE_NAME = 11;
 
 const DayIndicators: FC<Props> = ({ day }) => {
   const navigation = useNavigation();
@@ -27,22 +29,22 @@ const DayIndicators: FC<Props> = ({ day }) => {
   }
   return (
     <Section title={t('tabs.Indicators')}>
-      {readings.map(({ indicator, entry }) => (
-        <SwipeToDelete key={entry.id} onDelete={() => attempt(() => deleteReading({ indicator, entry }))}>
-          <EntryCard
-            icon="chart-line"
-            title={indicator.name}
-            accessory={<Text style={styles.value}>{showValue(entry.value, indicator.unit, format)}</Text>}
-            onPress={() => navigation.navigate('IndicatorValueForm', { id: entry.id })}
-          />
-        </SwipeToDelete>
-      ))}
+      {readings.map(({ indicator, entry }) => {
+        const text = showValue(entry.value, indicator.unit, format);
+        const value = <Text style={typography.heading}>{text}</Text>;
+        return (
+          <SwipeToDelete key={entry.id} onDelete={() => attempt(() => deleteReading({ indicator, entry }))}>
+            <EntryCard
+              icon="chart-line"
+              title={indicator.name}
+              {...(text.length > LONGEST_VALUE_BESIDE_NAME ? { details: value } : { accessory: value })}
+              onPress={() => navigation.navigate('IndicatorValueForm', { id: entry.id })}
+            />
+          </SwipeToDelete>
+        );
+      })}
     </Section>
   );
 };
-
-const styles = StyleSheet.create({
-  value: { ...typography.heading, maxWidth: '42%', textAlign: 'right' },
-});
 
 export default DayIndicators;
