@@ -96,11 +96,8 @@ export async function createCsv({ database, services, state }: Core, subject: Su
   };
 }
 
-/** False when the user cancels. */
-export async function exportCsv(core: Core, subject: Subject): Promise<boolean> {
-  const isHandedOver = await core.services.files.share(await createCsv(core, subject));
-  if (isHandedOver) {
+export async function exportCsv(core: Core, subject: Subject): Promise<void> {
+  if (await core.services.files.share(await createCsv(core, subject))) {
     core.services.analytics.track('csv-exported');
   }
-  return isHandedOver;
 }

@@ -1,20 +1,12 @@
-import { millisecondsInMinute } from 'date-fns/constants';
-import {
-  type DateTime,
-  dateTimeAtOffset,
-  type Day,
-  dayOf,
-  instantInZone,
-  offsetAt,
-  timeOf,
-  type TimeOfDay,
-} from '../../dates';
+import { millisecondsInMinute, minutesInDay } from 'date-fns/constants';
+import { type DateTime, type Day, dayOf, timeFromMinutes, timeOf, type TimeOfDay } from '../../dates';
 import { problem } from '../../validation/problems';
 import { rowProblem } from '../faults';
 import type { Column } from '../table/types';
-import { dayAt, lacksYear, readDate } from './readDate';
+import { type DateMeanings, dayAt, lacksYear, readDate } from './readDate';
 import { RowValues } from './RowValues';
 import { isRoundedNumber, readOffset, splitStamp, type Stamp } from './splitStamp';
+import { isKnownZone, readInZone, showInZone, type Zone } from './wallClock';
 
 interface Place {
   /** The column with the row's zone name or offset. */
@@ -28,7 +20,7 @@ export interface Start {
   startTime: TimeOfDay | null;
 }
 
-export const startOf = (moment: DateTime): Start => ({ date: dayOf(moment), startTime: timeOf(moment) });
+const startOf = (moment: DateTime): Start => ({ date: dayOf(moment), startTime: timeOf(moment) });
 
 /** What a format reads a row with: its values, and its dates and times. */
 export class RowReader extends RowValues {
@@ -53,12 +45,7 @@ export class RowReader extends RowValues {
     if (minutes === undefined) {
       this.fail(column, problem('notATime'));
     }
-    return date === '' ? timeOf(dateTimeAtOffset(minutes * millisecondsInMinute, 0)) : null;
-  }
-
-  inPhoneZone(day: Day, time: TimeOfDay): DateTime {
-    const instant = instantInZone(day, time, this.reading.zone);
-    return dateTimeAtOffset(instant, offsetAt(instant, this.reading.zone));
+    return date === '' ? timeFromMinutes(minutes % minutesInDay) : null;
   }
 
   private stamp(column: Column): Stamp {
@@ -68,23 +55,21 @@ export class RowReader extends RowValues {
 
   private midnight(column: Column, { date }: Stamp): number {
     const reading = readDate(date);
-    const meanings =
-      typeof reading === 'object' ? Object.values(reading).filter((one) => one !== undefined) : [reading];
-    const midnight =
-      typeof reading === 'object' && meanings.length > 1 ? reading[this.reading.dateOrder()] : meanings[0];
+    const midnight = typeof reading === 'object' ? this.chooseMeaning(reading) : reading;
     return midnight ?? this.fail(column, lacksYear(date) ? rowProblem('noYear') : problem('notADate'));
   }
 
-  /** An offset in minutes, or a zone's name. */
-  private zone({ zoneColumn }: Place, instant: number): number | string | undefined {
+  private chooseMeaning(meanings: DateMeanings): number | undefined {
+    const real = Object.values(meanings).filter((midnight) => midnight !== undefined);
+    return real.length > 1 ? meanings[this.reading.dateOrder()] : real[0];
+  }
+
+  private zone({ zoneColumn }: Place, instant: number): Zone | undefined {
     const name = zoneColumn && this.value(zoneColumn);
     if (!zoneColumn || !name) {
       return undefined;
     }
-    return (
-      readOffset(name) ??
-      (Number.isNaN(offsetAt(instant, name)) ? this.fail(zoneColumn, rowProblem('unknownZone')) : name)
-    );
+    return readOffset(name) ?? (isKnownZone(name, instant) ? name : this.fail(zoneColumn, rowProblem('unknownZone')));
   }
 
   private locate(column: Column, stamp: Stamp, place: Place): DateTime {
@@ -92,16 +77,10 @@ export class RowReader extends RowValues {
     const wallClock = midnight + (stamp.minutes ?? this.fail(column, rowProblem('noTime'))) * millisecondsInMinute;
     const stated = this.zone(place, wallClock) ?? (stamp.offset === 'utc' ? undefined : stamp.offset);
     const zone = stated === undefined || (place.isUtc && stated === 0) ? this.reading.zone : stated;
-    const writtenIn = stamp.offset === 'utc' ? 0 : (stamp.offset ?? (place.isUtc ? 0 : zone));
-    const instant = instantOf(wallClock, writtenIn);
-    return dateTimeAtOffset(instant, typeof zone === 'number' ? zone : offsetAt(instant, zone));
+    if (stamp.offset === undefined && !place.isUtc) {
+      return readInZone(wallClock, zone);
+    }
+    const instant = wallClock - (typeof stamp.offset === 'number' ? stamp.offset : 0) * millisecondsInMinute;
+    return showInZone(instant, zone);
   }
-}
-
-function instantOf(wallClock: number, zone: number | string): number {
-  if (typeof zone === 'number') {
-    return wallClock - zone * millisecondsInMinute;
-  }
-  const written = dateTimeAtOffset(wallClock, 0);
-  return instantInZone(dayOf(written), timeOf(written), zone);
 }

@@ -1,19 +1,19 @@
-import { toKm } from '../../utils/distance';
 import { readNumber } from '../../utils/readNumber';
 import { problem } from '../../validation/problems';
 import { RowError, rowProblem } from '../faults';
+import { plainForm } from '../nameKey';
 import type { Column, CsvRow } from '../table/types';
 import type { Reading } from './createReading';
 import { readClock, readWordedDuration } from './readDuration';
 
-const NO_VALUE = /^(|-{1,2}|[–—]|n\/?a|nan|none|null)$/i;
+const NO_VALUE = /^(-{1,2}|[–—]|n\/?a|nan|none|null)$/i;
 const YES = /^(true|yes|y|1|x|да|истина|s[ií]|sì|sim|oui|ja|wahr|vrai|vero|verdadero|verdadeiro)$/i;
 
 /** Reads a row's texts and numbers. A cell that cannot be read throws a `RowError` that names it. */
 export class RowValues {
   constructor(
     private readonly row: CsvRow,
-    protected readonly reading: Reading,
+    readonly reading: Reading,
   ) {}
 
   fail(column: Column, message: string): never {
@@ -32,7 +32,7 @@ export class RowValues {
   /** Null for an empty cell, and for the marks that apps write in place of a value. */
   value(column: Column): string | null {
     const text = this.raw(column).trim();
-    return NO_VALUE.test(text) ? null : text;
+    return text === '' || NO_VALUE.test(text) ? null : plainForm(text);
   }
 
   requiredValue(column: Column): string {
@@ -57,7 +57,7 @@ export class RowValues {
       return readings[0] ?? null;
     }
     const mark = this.reading.decimalMark(column);
-    if (this.raw(column).includes(mark ?? (this.reading.table.delimiter === ';' ? ',' : '.'))) {
+    if (this.requiredValue(column).includes(mark ?? (this.reading.table.delimiter === ';' ? ',' : '.'))) {
       return readings[0];
     }
     return mark ? readings[1] : this.fail(column, problem('ambiguousNumber', ...readings));
@@ -82,14 +82,5 @@ export class RowValues {
       this.fail(column, rowProblem(seconds === null ? 'notADuration' : 'ambiguousDuration'));
     }
     return Math.round(seconds / 60);
-  }
-
-  /** Whether the user says that distances without a unit are in miles. Using this makes the preview ask. */
-  isImperial(): boolean {
-    return this.reading.distanceUnit() === 'mi';
-  }
-
-  toKm(distanceWithoutUnit: number): number {
-    return toKm(distanceWithoutUnit, this.reading.distanceUnit());
   }
 }

@@ -20,14 +20,19 @@ export interface Reading {
 
 const DATE_COLUMNS: Column[] = ['date', 'start', 'end'];
 
+/** What a number that can be read only one way shows: "7,5" a decimal comma, and "1.200.000" too. */
+function markShownBy(text: string): DecimalMark | null {
+  const mark = /([.,])\d+$/.exec(text)?.[1];
+  if (mark === undefined || readNumber(text).length !== 1) {
+    return null;
+  }
+  const isDecimal = text.indexOf(mark) === text.lastIndexOf(mark);
+  return (mark === '.') === isDecimal ? '.' : ',';
+}
+
 function settleDecimalMark(texts: readonly string[]): DecimalMark | null {
-  const marks = new Set(
-    texts.flatMap((text) => {
-      const mark = /([.,])\d+$/.exec(text)?.[1];
-      return mark && text.indexOf(mark) === text.lastIndexOf(mark) && readNumber(text).length === 1 ? mark : [];
-    }),
-  );
-  return marks.size === 1 ? ([...marks][0] as DecimalMark) : null;
+  const marks = [...new Set(texts.map(markShownBy))].filter((mark) => mark !== null);
+  return marks.length === 1 ? marks[0] : null;
 }
 
 export function createReading(table: CsvTable, zone: string, answers: Answers): Reading {

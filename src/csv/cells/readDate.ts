@@ -3,9 +3,10 @@ import type { Day } from '../../dates';
 import { monthOfName } from './monthNames';
 import { DATE_ORDERS, type DateOrder, type DateQuestion } from './types';
 
-/** Midnight UTC of a date, in milliseconds, or what it is in each order that gives a real date. */
-export type DateReading = number | Partial<Record<DateOrder, number>>;
+/** What a date in figures is in each order that gives a real date. */
+export type DateMeanings = Partial<Record<DateOrder, number>>;
 
+const ISO_DATE = /^\d{4}-\d\d-\d\d$/;
 const FIGURES = /\d+/g;
 const WORDS = /[^\s\d.,/-]{3,}/g;
 const FIRST_SHORT_YEAR_OF_1900S = 70;
@@ -13,7 +14,8 @@ const FIRST_SHORT_YEAR_OF_1900S = 70;
 function midnightOf(yearText: string, month: number, day: number): number | undefined {
   const century = Number(yearText) < FIRST_SHORT_YEAR_OF_1900S ? 2000 : 1900;
   const year = Number(yearText) + (yearText.length === 2 ? century : 0);
-  const isReal = (yearText.length === 2 || yearText.length === 4) && isExists(year, month - 1, day);
+  const isInEveryMonth = month >= 1 && month <= 12 && day >= 1 && day <= 28;
+  const isReal = year >= 1000 && year <= 9999 && (isInEveryMonth || isExists(year, month - 1, day));
   return isReal ? Date.UTC(year, month - 1, day) : undefined;
 }
 
@@ -26,8 +28,11 @@ const findMonth = (text: string): number | undefined =>
 
 export const lacksYear = (text: string): boolean => text.match(FIGURES)?.length === 1 && findMonth(text) !== undefined;
 
-/** "2026-02-03", "Tuesday, Feb 3, 2026", "3 de fev. de 2026", "3/2/26" and the like. */
-export function readDate(text: string): DateReading | undefined {
+/** Midnight UTC, in milliseconds, of "2026-02-03", "Tuesday, Feb 3, 2026", "3 de fev. de 2026", "3/2/26" and the like. */
+export function readDate(text: string): number | DateMeanings | undefined {
+  if (ISO_DATE.test(text)) {
+    return midnightOf(text.slice(0, 4), Number(text.slice(5, 7)), Number(text.slice(8)));
+  }
   const figures = text.match(FIGURES) ?? [];
   const [first = '', second, third] = figures;
   if (text.includes(':')) {

@@ -15,6 +15,7 @@ export interface Stamp {
 const OFFSET = /^(?:UTC|GMT)?\s*(?:Z|([+−-])([01]?\d)(?::?([0-5]\d))?)?$/i;
 const CLOCK =
   /(?:^|[\sT,])(\d{1,2})(?:[:h.](\d\d)(?::(\d\d(?:[.,]\d+)?))?|(?=\s*[ap]\.?\s?m))\s*(?:([ap])\.?\s?m\.?)?\s*((?:UTC|GMT)?(?:Z|[+−-][\d:]{1,5})?)$/i;
+const HALF_IN_FRONT = /(?:(오전|上午|午前|ÖÖ)|오후|下午|中午|晚上|午後|ÖS) ?(\d+:[\d:]+)$/;
 const NUMBER = /^\d[\d\s.,]*(?:e\+?\d+)?$/i;
 const LONGEST_STAMP = 80;
 // A spreadsheet saves a long number with six digits, which moves an epoch time by hours.
@@ -53,11 +54,15 @@ function readCount(count: number): Stamp | undefined {
   return undefined;
 }
 
+const putHalfBehind = (_found: string, morning: string | undefined, time: string): string =>
+  ` ${time} ${morning ? 'AM' : 'PM'}`;
+
 /** Takes the time and offset off the end. What it cannot read stays in `date`, and fails there. */
-export function splitStamp(text: string): Stamp {
-  if (text.length > LONGEST_STAMP) {
+export function splitStamp(cell: string): Stamp {
+  if (cell.length > LONGEST_STAMP) {
     return { date: '?' };
   }
+  const text = cell.replace(HALF_IN_FRONT, putHalfBehind);
   const counted = NUMBER.test(text) ? readCount(readNumber(text)[0]) : undefined;
   const clock = counted ? null : CLOCK.exec(text);
   if (!clock) {

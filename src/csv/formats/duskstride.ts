@@ -1,5 +1,6 @@
-import { type DateTime, shiftDay } from '../../dates';
+import type { DateTime } from '../../dates';
 import { TRANSLATIONS } from '../../i18n/translations';
+import { buildNight } from '../../sleep/buildNight';
 import { toKm } from '../../utils/distance';
 import { dateTimeField } from '../../validation/fields';
 import { problem } from '../../validation/problems';
@@ -43,20 +44,25 @@ function readTimes(row: RowReader): Pick<SleepRow, 'bedtime' | 'wakeTime' | 'nig
     const nightDate = isExported(row) && row.value('date') !== null ? row.start('date').date : undefined;
     return { bedtime: inFull('start'), wakeTime: inFull('end'), nightDate };
   }
-  const { date } = row.start('date');
-  return {
-    bedtime: row.inPhoneZone(bedAt > wakeAt ? shiftDay(date, -1) : date, bedAt),
-    wakeTime: row.inPhoneZone(date, wakeAt),
-  };
+  const draft = { nightDate: row.start('date').date, bedtime: bedAt, wakeTime: wakeAt, rating: null, note: '' };
+  return buildNight('', draft, row.reading.zone);
 }
 
+const DISTANCE_COLUMNS: [Column, (figure: number, row: RowReader) => number][] = [
+  ['km', (km) => km],
+  ['miles', (miles) => toKm(miles, 'mi')],
+  ['metres', metresToKm],
+  ['distance', (figure, row) => toKm(figure, row.reading.distanceUnit())],
+];
+
 function readDistance(row: RowReader): number | null {
-  const [km, miles, metres, unstated] = (['km', 'miles', 'metres', 'distance'] as const).map((unit) =>
-    row.number(unit),
-  );
-  const distance =
-    km || (miles && toKm(miles, 'mi')) || (metres && metresToKm(metres)) || (unstated && row.toKm(unstated));
-  return distance || (isExported(row) ? km : null);
+  for (const [column, inKm] of DISTANCE_COLUMNS) {
+    const figure = row.number(column);
+    if (figure || (figure === 0 && isExported(row))) {
+      return inKm(figure, row);
+    }
+  }
+  return null;
 }
 
 const nights: SleepFormat = {

@@ -1,5 +1,5 @@
 import type { RowReader } from '../cells/RowReader';
-import { byShape, DATE_AND_TIME, FIGURE } from './byShape';
+import { byShape, DATE_AND_TIME, FIGURE, NOTHING } from './byShape';
 import type { SleepFormat, SleepRow } from './types';
 
 const readSleep = (row: RowReader): SleepRow => ({
@@ -52,6 +52,7 @@ const fitbit = sleepApp({
     'Minutes REM Sleep': STAGE_MINUTES,
     'Minutes Light Sleep': STAGE_MINUTES,
     'Minutes Deep Sleep': STAGE_MINUTES,
+    '': NOTHING,
   }),
 });
 

@@ -2,14 +2,20 @@ import type { RowReader } from '../cells/RowReader';
 import type { WorkoutFormat } from './types';
 import { metresToKm, readUnstatedDistance } from './unstatedDistance';
 
+/** The reading of the metres that fits a rounded figure in kilometres, miles, metres or yards. */
+const findMetres = (readings: number[], rounded = 0): number | undefined =>
+  readings.find((metres) => [metres / 1000, metres].some((figure) => Math.abs(figure - rounded) <= rounded * 0.7));
+
+/**
+ * The second Distance is in metres, and the first is rounded, in a unit of its own. They are held against each other
+ * because a spreadsheet may have swapped the two, or taken the metres' decimal point for a thousands mark.
+ */
 function readDistance(row: RowReader, minutes: number): number | null {
-  if (!row.readings('metres')[0]) {
-    return readUnstatedDistance(row, minutes);
-  }
-  const metres = row.number('metres') ?? 0;
-  // Both columns are called Distance, so only their sizes show that a spreadsheet has swapped them.
-  const isSwapped = parseFloat(row.raw('distance')) > metres * 100;
-  return metresToKm(isSwapped ? (row.number('distance') ?? 0) : metres);
+  const [first, second] = [row.readings('distance'), row.readings('metres')];
+  const metres = first[0]
+    ? (findMetres(second, first.at(-1)) ?? findMetres(first, second.at(-1)))
+    : row.number('metres');
+  return metres ? metresToKm(metres) : readUnstatedDistance(row, minutes);
 }
 
 const read: WorkoutFormat['read'] = (row) => {

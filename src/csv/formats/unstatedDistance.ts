@@ -1,3 +1,4 @@
+import { toKm } from '../../utils/distance';
 import { findBuiltin } from '../activities/findBuiltin';
 import type { RowReader } from '../cells/RowReader';
 
@@ -19,8 +20,8 @@ export function readUnstatedDistance(row: RowReader, minutes: number): number | 
   const type = findBuiltin(row.text('type')) ?? '';
   const speed = (figure / Math.max(minutes, 1)) * 60;
   if (type.endsWith('swimming') && (Number.isInteger(figure) || speed > TOP_SPEEDS.swim)) {
-    return metresToKm(row.isImperial() ? figure * METRES_PER_YARD : figure);
+    return metresToKm(row.reading.distanceUnit() === 'mi' ? figure * METRES_PER_YARD : figure);
   }
   const isInMetres = figure >= SHORTEST_IN_METRES && speed > TOP_SPEEDS[type.endsWith('rowing') ? 'row' : 'other'];
-  return isInMetres ? metresToKm(figure) : row.toKm(figure);
+  return isInMetres ? metresToKm(figure) : toKm(figure, row.reading.distanceUnit());
 }

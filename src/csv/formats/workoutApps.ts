@@ -63,34 +63,14 @@ const strong: WorkoutFormat = {
     'Set Order': /^\s*\S{1,2}$/,
     Weight: /^[\d.,\s-]*$/,
     Reps: FIGURE,
-    Distance: ANYTHING,
-    Seconds: ANYTHING,
+    Distance: FIGURE,
+    Seconds: FIGURE,
   }),
   read: (row) => ({
     ...row.start('start'),
     durationMin: row.minutes('duration', 'seconds'),
     typeName: STRENGTH_TRAINING,
     note: row.text('note'),
-  }),
-};
-
-const numberedStrong: WorkoutFormat = {
-  ...strong,
-  signs: [],
-  translate: byShape({
-    'Workout #': /^\d{1,5}$/,
-    Date: DATE_AND_TIME,
-    'Workout Name': /\D/,
-    Duration: /^\d+$/,
-    'Exercise Name': /[^\d.,]/,
-    'Set Order': /^\S{1,2}$/,
-    Weight: /^[\d.,-]*$/,
-    Reps: /^\d*$/,
-    RPE: /^[\d.,]*$/,
-    Distance: /^[\d.,]*$/,
-    Seconds: /^[\d.,]*$/,
-    Notes: ANYTHING,
-    'Workout Notes': ANYTHING,
   }),
 };
 
@@ -109,4 +89,4 @@ const hevy: WorkoutFormat = {
   }),
 };
 
-export const WORKOUT_APPS = [strava, earlyStrava, garmin, strong, numberedStrong, hevy];
+export const WORKOUT_APPS = [strava, earlyStrava, garmin, strong, hevy];

@@ -1,4 +1,5 @@
-import { dayOf, minutesBetween, shiftDay, todayAt } from '../../dates';
+import { dayOf, minutesBetween, todayAt } from '../../dates';
+import { lastLoggableNight } from '../../sleep/nightForm';
 import { readNights, sleepTable } from '../../sleep/storage';
 import { type SleepEntry, sleepEntrySchema } from '../../sleep/types';
 import { problem } from '../../validation/problems';
@@ -9,10 +10,10 @@ import { createTwinCheck, type Numbered, type Planning, rangeOf, readRows, readT
 
 function readSleeps(planning: Planning, format: SleepFormat): Numbered<SleepEntry>[] {
   const { core, plan } = planning;
-  const tomorrow = shiftDay(todayAt(core.services.readClock()), 1);
+  const lastNight = lastLoggableNight(todayAt(core.services.readClock()));
 
   function toEntry({ id, nightDate, bedtime, wakeTime, rating = null, note = '' }: SleepRow): SleepEntry {
-    if (dayOf(wakeTime) > tomorrow) {
+    if (dayOf(wakeTime) > lastNight) {
       throw new RowError({ problem: problem('nightInFuture') });
     }
     return checked(sleepEntrySchema, {

@@ -1,13 +1,12 @@
-import { type ActivityType, activityTypeSchema } from '../../activities/types';
+import type { ActivityType } from '../../activities/types';
 import { dateTimeAt } from '../../dates';
 import { indexBy } from '../../utils/collections';
-import { foldText } from '../../utils/text';
 import { reviseWorkout } from '../../workouts/buildWorkout';
-import { type Catalog, readCatalog } from '../../workouts/naming';
+import { readCatalog } from '../../workouts/naming';
 import { readWorkouts, workoutTable } from '../../workouts/storage';
 import { type Workout, workoutSchema } from '../../workouts/types';
-import { findBuiltin } from '../activities/findBuiltin';
-import { checked } from '../faults';
+import { createTypeFinder } from '../activities/createTypeFinder';
+import { checked, RowError, rowProblem } from '../faults';
 import type { WorkoutFormat, WorkoutRow } from '../formats/types';
 import {
   attemptRows,
@@ -19,8 +18,9 @@ import {
   readTakenIds,
 } from './planning';
 
-export const LONG_WORKOUT_HOURS = 12;
-const NEW_TYPE_ICON = 'lightning-bolt';
+export const LONG_WORKOUT_MIN = 720;
+
+export const isLongWorkout = ({ durationMin }: Workout): boolean => durationMin > LONG_WORKOUT_MIN;
 
 const twinKey = ({ date, startTime, durationMin, status, activityTypeId }: Workout): string =>
   `${date} ${startTime} ${durationMin} ${status} ${activityTypeId}`;
@@ -31,7 +31,7 @@ function readWorkoutRows(planning: Planning, format: WorkoutFormat): Numbered<Wo
     if (!format.hasRowPerSet) {
       return format.read(reader);
     }
-    const session = `${cells.start}\n${cells.end}\n${cells.duration}\n${cells.note?.trim()}`;
+    const session = `${cells.start}\n${cells.end}\n${cells.duration}`;
     if (sessions.has(session)) {
       planning.plan.mergedRows.push(number);
       return null;
@@ -40,22 +40,6 @@ function readWorkoutRows(planning: Planning, format: WorkoutFormat): Numbered<Wo
     sessions.add(session);
     return workout;
   });
-}
-
-/** Gives a built-in type's id, else that of a custom type, which is added to `created` when the name is new. */
-function createTypeFinder({ core }: Planning, catalog: Catalog, created: ActivityType[]): (row: WorkoutRow) => string {
-  const customTypes = [...catalog.activityTypes.values()].filter((type) => !type.builtin);
-  const customIds = new Map(customTypes.map(({ id, name }) => [foldText(name), id]));
-  return ({ typeName: name, typeIcon }) => {
-    let id = (typeIcon ? undefined : findBuiltin(name.trim() || 'other')) ?? customIds.get(foldText(name));
-    if (id === undefined) {
-      id = core.services.createId();
-      const icon = typeIcon || NEW_TYPE_ICON;
-      created.push(checked(activityTypeSchema, { id, name, icon, builtin: false, archived: false }));
-      customIds.set(foldText(name), id);
-    }
-    return id;
-  };
 }
 
 export async function planWorkouts(planning: Planning, format: WorkoutFormat): Promise<void> {
@@ -67,10 +51,13 @@ export async function planWorkouts(planning: Planning, format: WorkoutFormat): P
   const isNewId = createTwinCheck(plan, await readTakenIds(sql, workoutTable, rows));
   const templates = indexBy([...catalog.templates.values()].reverse(), (template) => template.name);
   const createdTypes: ActivityType[] = [];
-  const findType = createTypeFinder(planning, catalog, createdTypes);
+  const findType = createTypeFinder([...catalog.activityTypes.values()], createdTypes, core.services.createId);
   const now = dateTimeAt(core.services.readClock());
 
   function toWorkout(item: WorkoutRow): Workout {
+    if (item.durationMin === 0) {
+      throw new RowError({ problem: rowProblem('underAMinute') });
+    }
     const workout = checked(workoutSchema, {
       id: item.id ?? core.services.createId(),
       date: item.date,
@@ -95,7 +82,7 @@ export async function planWorkouts(planning: Planning, format: WorkoutFormat): P
     const workout = attemptRows(plan, [row], () => toWorkout(item));
     if (workout && (item.id === undefined ? isNewWorkout(row, twinKey(workout)) : isNewId(row, item.id))) {
       plan.additions.workouts.push(workout);
-      if (workout.durationMin > LONG_WORKOUT_HOURS * 60) {
+      if (isLongWorkout(workout)) {
         plan.longWorkoutRows.push(row);
       }
     }

@@ -51,6 +51,10 @@ function* listCandidates(file: string): Generator<Line> {
   }
 }
 
+/** Papa Parse sees an opening quote only right after the delimiter. */
+export const closeUpQuotes = (text: string, delimiter: string): string =>
+  text.replaceAll(`${delimiter} "`, `${delimiter}"`);
+
 const splitLine = (text: string, delimiter: string): string[] =>
   Papa.parse<string[]>(text, { delimiter, newline: '\n' }).data[0] ?? [];
 
@@ -75,11 +79,13 @@ export function findHeader<Format extends Layout>(file: string, formats: readonl
         if (column === undefined) {
           return { ...place, format, positions: locateColumns(index, format) };
         }
-        if (locateColumns(index, format).length > 1) {
+        const signCount = format.signs.filter((sign) => hasAnyName(index, [sign])).length;
+        if (locateColumns(index, format).length + (format.isOwn ? 0 : signCount) > 1) {
           nearMiss ??= new ImportRefusal(format.isOwn ? 'ownColumn' : 'appColumn', { source: format.source, column });
         }
       }
-      const firstRow = names.some((name) => /^\s*\d/.test(name)) ? [] : splitLine(following, delimiter);
+      const isData = names.some((name) => /^\s*\d/.test(name));
+      const firstRow = isData ? [] : splitLine(closeUpQuotes(following, delimiter), delimiter);
       for (const format of formats) {
         const english = format.translate?.(names, firstRow);
         if (english) {

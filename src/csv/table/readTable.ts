@@ -1,16 +1,16 @@
 import Papa from 'papaparse';
 import { rowProblem } from '../faults';
-import type { Header } from './findHeader';
+import { closeUpQuotes, type Header } from './findHeader';
 import { findMissingColumn, indexHeader, locateColumns, type Positions } from './matchHeader';
 import type { ByColumn, CsvRow, CsvTable, Layout } from './types';
 
 const OTHER_LINE_END = /\r{1,2}\n|\r/g;
 const QUOTED_CELL_OR_LINE_END = /(?<=^|[,;\t|\r\n])"[^"]*(?:""[^"]*)*"|\r{1,2}\n|\r/g;
 
-/** Papa Parse takes one kind of line end, and sees an opening quote only right after the delimiter. */
+/** The text from the header on, with one kind of line end, since Papa Parse takes no more. */
 function tidy(file: string, { format, offset, delimiter, names }: Header<Layout>): string {
   const isSpacedOut = names.slice(1).every((name) => name.startsWith(' '));
-  const text = isSpacedOut ? file.slice(offset).replaceAll(`${delimiter} "`, `${delimiter}"`) : file.slice(offset);
+  const text = isSpacedOut ? closeUpQuotes(file.slice(offset), delimiter) : file.slice(offset);
   if (!text.includes('\r')) {
     return text;
   }
@@ -20,6 +20,9 @@ function tidy(file: string, { format, offset, delimiter, names }: Header<Layout>
 }
 
 const isFilled = (cell: string): boolean => cell.trim() !== '';
+
+const isTitle = (cells: readonly string[]): boolean =>
+  cells.filter(isFilled).length <= 2 && !cells.some((cell) => /\d[-./:]\d/.test(cell));
 
 function pickCells(cells: readonly string[], positions: Positions): ByColumn<string> {
   const picked: ByColumn<string> = {};
@@ -75,12 +78,7 @@ export function readTable(file: string, header: Header<Layout>): CsvTable {
       if (!isGap && number > header.number) {
         if (takeAsHeader(cells)) {
           isInTable = true;
-        } else if (
-          format.hasSections &&
-          followsGap &&
-          cells.filter(isFilled).length === 1 &&
-          /^\D/.test(cells.join(''))
-        ) {
+        } else if (format.hasSections && followsGap && isTitle(cells)) {
           isInTable = false;
         } else if (isInTable) {
           rows.push({ number, cells: pickCells(cells, positions), problem: findDamage(result) });

@@ -1,18 +1,15 @@
 import type { FC } from 'react';
 import { Row, RowGroup, Section } from '../../components';
 import { colors } from '../../constants/theme';
-import { LONG_WORKOUT_HOURS } from '../../csv/plan/planWorkouts';
+import { isLongWorkout, LONG_WORKOUT_MIN } from '../../csv/plan/planWorkouts';
 import type { ImportPlan } from '../../csv/types';
 import { useLocale } from '../../hooks';
 import RowNumbers from './RowNumbers';
 
-const LISTED_NAMES = 20;
+const LISTED = 12;
 
-const listNames = (records: readonly { name: string }[]): string =>
-  records
-    .slice(0, LISTED_NAMES)
-    .map(({ name }) => name)
-    .join(', ') + (records.length > LISTED_NAMES ? '…' : '');
+const listSome = (texts: readonly string[]): string =>
+  texts.slice(0, LISTED).join(', ') + (texts.length > LISTED ? '…' : '');
 
 interface Props {
   plan: ImportPlan;
@@ -21,6 +18,7 @@ interface Props {
 const Notices: FC<Props> = ({ plan: { file, additions, longWorkoutRows, mergedRows } }) => {
   const { t, format } = useLocale();
   const created = (['activityTypes', 'indicators'] as const).filter((list) => additions[list].length > 0);
+  const longDays = additions.workouts.filter(isLongWorkout).map(({ date }) => format.day(date, 'dayMonthYear'));
   if (longWorkoutRows.length + mergedRows.length + created.length === 0) {
     return null;
   }
@@ -31,8 +29,8 @@ const Notices: FC<Props> = ({ plan: { file, additions, longWorkoutRows, mergedRo
           <RowNumbers
             icon="timer-alert-outline"
             iconColor={colors.warning}
-            label={t('historyImport.longWorkouts', { duration: format.duration(LONG_WORKOUT_HOURS * 60) })}
-            detail={t('historyImport.longWorkoutsDetail')}
+            label={t('historyImport.longWorkouts', { duration: format.duration(LONG_WORKOUT_MIN) })}
+            detail={`${t('historyImport.longWorkoutsDetail')}\n${listSome(longDays)}`}
             rows={longWorkoutRows}
           />
         )}
@@ -41,7 +39,7 @@ const Notices: FC<Props> = ({ plan: { file, additions, longWorkoutRows, mergedRo
             key={list}
             icon="plus-circle-outline"
             label={t(`historyImport.created.${list}`, { count: additions[list].length })}
-            detail={listNames(additions[list])}
+            detail={listSome(additions[list].map(({ name }) => name))}
           />
         ))}
         {mergedRows.length > 0 && (
