@@ -1,6 +1,7 @@
 import { replaceAllRecords } from '../../src/backup/records';
 import { sleepTable } from '../../src/sleep/storage';
-import { deleteWorkout, markWorkoutDone } from '../../src/workouts/actions';
+import { markWorkoutDone } from '../../src/workouts/actions';
+import { workoutTable } from '../../src/workouts/storage';
 import { aNight, aWorkout, someRecords } from '../../test/records';
 import { launchTestPhone } from '../../test/testPhone';
 
@@ -32,7 +33,7 @@ test('the widget follows a plan as it is done and deleted', async () => {
   const { core, faceOn } = await launchWithPlan();
   await markWorkoutDone(core, 'plan');
   expect((await faceOn(TODAY)).rows).toMatchObject([{ isDone: true }]);
-  await deleteWorkout(core, 'plan');
+  await core.database.write((sql) => workoutTable.remove(sql, ['plan']));
   expect((await faceOn(TODAY)).rows).toEqual([]);
 });
 

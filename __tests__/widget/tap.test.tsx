@@ -3,9 +3,6 @@ import { Linking } from 'react-native';
 import App from '../../App';
 import { launchTestPhone } from '../../test/testPhone';
 
-jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'));
-jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
-
 // On a phone the widget's link comes through the system, a path that the browser preview never takes.
 
 const see = (text) => screen.findByText(text, {}, { timeout: 30_000 });
