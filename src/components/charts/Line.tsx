@@ -1,15 +1,11 @@
 import { memo, useId } from 'react';
 import { Defs, LinearGradient, Path, Stop } from 'react-native-svg';
 import { colors } from '../../constants/theme';
-import type { DayRange } from '../../dates';
-import { dotsPath, linePath } from './paths';
-import { type DatedValue, placeValues, type ValueAxis } from './scales';
+import { dotsPath, linePath, type Point } from './paths';
 
 interface Props {
-  /** At least one, oldest first. */
-  values: readonly DatedValue[];
-  range: DayRange;
-  axis: ValueAxis;
+  /** At least one, from left to right. */
+  points: readonly Point[];
   width: number;
   height: number;
 }
@@ -17,9 +13,8 @@ interface Props {
 const DOT_RADIUS = 2.5;
 const ROOM_PER_DOT = 8;
 
-const Line = ({ values, range, axis, width, height }: Props) => {
+const Line = ({ points, width, height }: Props) => {
   const fadeId = useId();
-  const points = placeValues(values, range, axis, width);
   const line = linePath(points);
   const isSparse = points.length * ROOM_PER_DOT <= width;
   return (

@@ -1,9 +1,8 @@
 import type { FC, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type LayoutChangeEvent, StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { colors, spacing } from '../../constants/theme';
 import type { DayRange } from '../../dates';
-import { useMeasuredWidth } from '../../hooks';
 import LevelLabels, { type Level } from './LevelLabels';
 import type { Point } from './paths';
 import TimeLabels from './TimeLabels';
@@ -12,37 +11,37 @@ import TouchArea from './TouchArea';
 interface Props {
   /** What a screen reader says in place of the picture. */
   summary: string;
+  /** From `useMeasuredWidth`: the room that the labels leave for the marks. */
+  width: number;
+  onLayout: (event: LayoutChangeEvent) => void;
   height: number;
   levels: readonly Level[];
   hasGrid?: boolean;
   /** The days along the bottom. */
   range?: DayRange;
-  onTouch?: (point: Point, width: number) => void;
+  onTouch?: (point: Point) => void;
   /** The marks, as SVG. */
-  children: (width: number) => ReactNode;
+  children: ReactNode;
 }
 
 /** The frame of a chart: its labels, grid lines, touch and spoken summary. */
-const Plot: FC<Props> = ({ summary, height, levels, hasGrid, range, onTouch, children }) => {
-  const [width, onLayout] = useMeasuredWidth();
-  return (
-    <View accessible role="img" aria-label={summary} style={styles.plot}>
-      <LevelLabels levels={levels} />
-      <View onLayout={onLayout} style={styles.marks}>
-        <View style={{ height }}>
-          {width > 0 && (
-            <Svg width={width} height={height}>
-              {hasGrid && <Path d={levels.map(({ y }) => `M0 ${y}H${width}`).join('')} stroke={colors.raised} />}
-              {children(width)}
-            </Svg>
-          )}
-          {onTouch && <TouchArea onTouch={(point) => onTouch(point, width)} />}
-        </View>
-        {range && <TimeLabels range={range} width={width} />}
+const Plot: FC<Props> = ({ summary, width, onLayout, height, levels, hasGrid, range, onTouch, children }) => (
+  <View accessible role="img" aria-label={summary} style={styles.plot}>
+    <LevelLabels levels={levels} />
+    <View onLayout={onLayout} style={styles.marks}>
+      <View style={{ height }}>
+        {width > 0 && (
+          <Svg width={width} height={height}>
+            {hasGrid && <Path d={levels.map(({ y }) => `M0 ${y}H${width}`).join('')} stroke={colors.raised} />}
+            {children}
+          </Svg>
+        )}
+        {onTouch && width > 0 && <TouchArea onTouch={onTouch} />}
       </View>
+      {range && <TimeLabels range={range} width={width} />}
     </View>
-  );
-};
+  </View>
+);
 
 const styles = StyleSheet.create({
   plot: { flexDirection: 'row', gap: 6, marginTop: spacing.tight },

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import Svg from 'react-native-svg';
 import { useMeasuredWidth } from '../../hooks';
 import Line from './Line';
-import { type DatedValue, valueAxis } from './scales';
+import { type DatedValue, placeValues, valueAxis } from './scales';
 
 interface Props {
   /** At least two, oldest first. */
@@ -20,7 +20,7 @@ const Sparkline: FC<Props> = ({ values }) => {
     <View aria-hidden onLayout={onLayout} style={styles.sparkline}>
       {width > 0 && (
         <Svg width={width} height={HEIGHT}>
-          <Line values={values} range={range} axis={valueAxis(values, HEIGHT)} width={width} height={HEIGHT} />
+          <Line points={placeValues(values, range, valueAxis(values, HEIGHT), width)} width={width} height={HEIGHT} />
         </Svg>
       )}
     </View>

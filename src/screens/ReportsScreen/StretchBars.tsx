@@ -9,15 +9,14 @@ import type { StretchLayout } from './stretchLayout';
 interface Props {
   stretches: readonly Stretch[];
   layout: StretchLayout;
-  width: number;
 }
 
 const RADIUS = 4;
 const SIDE_GAP_SHARE = 0.15;
 
-const StretchBars = ({ stretches, layout, width }: Props) => {
+const StretchBars = ({ stretches, layout }: Props) => {
   const columns = stretches.map((stretch) => {
-    const slot = layout.slotOf(stretch, width);
+    const slot = layout.slotOf(stretch);
     const gap = slot.width * SIDE_GAP_SHARE;
     return { ...stretch, sides: { x: slot.x + gap, width: slot.width - 2 * gap } };
   });

@@ -1,10 +1,10 @@
 import { type FC, useMemo, useState } from 'react';
 import { Text } from 'react-native';
 import { Rect } from 'react-native-svg';
-import { nearestIndex, Plot } from '../../components/charts';
+import { nearestIndex, Plot, type Point } from '../../components/charts';
 import { colors } from '../../constants/theme';
 import type { Day, DayRange } from '../../dates';
-import { useLocale } from '../../hooks';
+import { useLocale, useMeasuredWidth } from '../../hooks';
 import { NO_VALUE } from '../../i18n/createFormat';
 import type { Report, SleepAndTraining } from '../../reports/types';
 import { joinDetails } from '../../utils/text';
@@ -23,21 +23,20 @@ const StretchChart: FC<Props> = ({ unit, relation }) => {
   const { t, format } = useLocale();
   const [touchedDay, setTouchedDay] = useState<Day>();
   const touched = stretches.find(({ from }) => from === touchedDay);
-  const layout = useMemo(() => layOutStretches(relation), [relation]);
+  const [width, onLayout] = useMeasuredWidth();
+  const layout = useMemo(() => layOutStretches(relation, width), [relation, width]);
   const caption = t(`sleepAndTraining.chart.${unit}`);
 
   const describe = (days: DayRange, nightMin?: number | null, trainingMin?: number | null): string =>
+    `${format.range(days)}\n` +
     joinDetails(
-      format.range(days),
       `${t('common.sleep')} ${nightMin ? format.duration(nightMin) : NO_VALUE}`,
       `${t('common.workouts')} ${trainingMin ? format.duration(trainingMin) : NO_VALUE}`,
     );
 
-  const readAt = (x: number, width: number): void => {
-    const middles = stretches
-      .map((stretch) => layout.slotOf(stretch, width))
-      .map((slot) => ({ x: slot.x + slot.width / 2, y: 0 }));
-    setTouchedDay(stretches[nearestIndex(middles, { x, y: 0 })].from);
+  const readAt = (touch: Point): void => {
+    const middles = stretches.map(layout.slotOf).map((slot) => ({ x: slot.x + slot.width / 2, y: 0 }));
+    setTouchedDay(stretches[nearestIndex(middles, touch)].from);
   };
 
   return (
@@ -45,19 +44,15 @@ const StretchChart: FC<Props> = ({ unit, relation }) => {
       <Plot
         hasGrid
         summary={`${caption}. ${describe(range, figures.averageNightMin, figures.minutes)}`}
+        width={width}
+        onLayout={onLayout}
         height={CHART_HEIGHT}
         range={range}
         levels={layout.levels.map(({ y, minutes }) => ({ y, label: minutes > 0 ? format.hours(minutes) : '' }))}
-        onTouch={({ x }, width) => readAt(x, width)}
+        onTouch={readAt}
       >
-        {(width) => (
-          <>
-            {touched && (
-              <Rect {...layout.slotOf(touched, width)} height={CHART_HEIGHT} rx={2} fill={colors.faintText} />
-            )}
-            <StretchBars stretches={stretches} layout={layout} width={width} />
-          </>
-        )}
+        {touched && <Rect {...layout.slotOf(touched)} height={CHART_HEIGHT} rx={2} fill={colors.faintText} />}
+        <StretchBars stretches={stretches} layout={layout} />
       </Plot>
       <Text role="status" style={[styles.reading, touched && styles.touchedReading]}>
         {touched ? describe(touched, touched.night?.minutes, touched.trainingMin) : caption}

@@ -4,7 +4,7 @@ import { Card } from '../../components';
 import { type Box, boxesPath, Plot } from '../../components/charts';
 import { colors } from '../../constants/theme';
 import { type Day, dayOfMonth, listDays } from '../../dates';
-import { useLocale } from '../../hooks';
+import { useLocale, useMeasuredWidth } from '../../hooks';
 import type { Report } from '../../reports/types';
 import { type Band, BANDS } from '../../sleep/bands';
 import BandLegend from './BandLegend';
@@ -34,6 +34,8 @@ function cellOf(day: Day, width: number, filledShare = 1): Box {
 /** A row for each month and a cell for each night. */
 const YearPicture: FC<Props> = ({ report: { range, months, nightsByBand } }) => {
   const { t, format } = useLocale();
+  const [width, onLayout] = useMeasuredWidth();
+  const cells = listDays(range).map((day) => cellOf(day, width));
   const title = t('reports.everyNight');
   const counts = BANDS.map(
     (band) => `${t(`bands.${band}`)}: ${t('common.nightCount', { count: nightsByBand[band].length })}`,
@@ -45,19 +47,18 @@ const YearPicture: FC<Props> = ({ report: { range, months, nightsByBand } }) => 
 
   return (
     <Card title={title}>
-      <Plot summary={[title, ...counts].join('. ')} height={months.length * ROW_HEIGHT} levels={levels}>
-        {(width) => {
-          const cells = listDays(range).map((day) => cellOf(day, width));
-          return (
-            <>
-              <Path d={boxesPath(cells, RADIUS)} fill={colors.raised} />
-              <BandMarks
-                radius={RADIUS}
-                boxesOf={(band) => nightsByBand[band].map((day) => cellOf(day, width, FILLED_SHARE[band]))}
-              />
-            </>
-          );
-        }}
+      <Plot
+        summary={[title, ...counts].join('. ')}
+        width={width}
+        onLayout={onLayout}
+        height={months.length * ROW_HEIGHT}
+        levels={levels}
+      >
+        <Path d={boxesPath(cells, RADIUS)} fill={colors.raised} />
+        <BandMarks
+          radius={RADIUS}
+          boxesOf={(band) => nightsByBand[band].map((day) => cellOf(day, width, FILLED_SHARE[band]))}
+        />
       </Plot>
       <BandLegend />
     </Card>

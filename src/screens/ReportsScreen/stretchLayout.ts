@@ -14,12 +14,12 @@ type Rise = Pick<Box, 'y' | 'height'>;
 
 export interface StretchLayout {
   levels: { y: number; minutes: number }[];
-  slotOf: (days: DayRange, width: number) => Pick<Box, 'x' | 'width'>;
+  slotOf: (days: DayRange) => Pick<Box, 'x' | 'width'>;
   nightRise: (minutes: number) => Rise;
   trainingDrop: (minutes: number) => Rise;
 }
 
-export function layOutStretches({ range, stretches }: SleepAndTraining): StretchLayout {
+export function layOutStretches({ range, stretches }: SleepAndTraining, width: number): StretchLayout {
   const nightScaleMin = Math.max(LEAST_NIGHT_SCALE_MIN, ...stretches.map(({ night }) => night?.minutes ?? 0));
   const trainingScaleMin = 60 * Math.max(1, ...stretches.map(({ trainingMin }) => Math.ceil(trainingMin / 60)));
 
@@ -37,7 +37,7 @@ export function layOutStretches({ range, stretches }: SleepAndTraining): Stretch
       { y: (NIGHTS_HEIGHT + TRAINING_TOP) / 2, minutes: 0 },
       { y: TRAINING_TOP + TRAINING_HEIGHT, minutes: trainingScaleMin },
     ],
-    slotOf({ from, to }, width) {
+    slotOf({ from, to }) {
       const [left, right] = [from, to].map(dayScale(range, width));
       const step = dayWidth(range, width);
       return { x: left - step / 2, width: right - left + step };

@@ -18,7 +18,7 @@ export const styles = StyleSheet.create({
     borderTopColor: colors.hairline,
   },
   verdict: { ...typography.label, marginBottom: 2, fontSize: 15 },
-  reading: { ...typography.caption, textAlign: 'center' },
+  reading: { ...typography.caption, minHeight: 32, lineHeight: 16, textAlign: 'center' },
   touchedReading: { color: colors.text },
   footnote: { ...typography.caption, marginTop: spacing.tight },
 });
