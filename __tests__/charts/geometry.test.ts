@@ -53,7 +53,7 @@ test.each([
   ['2027-03-23', '23 Mar'],
   ['2027-02-23', '1 Mar, 8 Mar, 15 Mar, 22 Mar'],
   ['2026-09-23', 'Oct, Nov, Dec, 2027, Feb, Mar'],
-  ['2026-03-23', 'Apr, Jul, Oct, 2027'],
+  ['2026-03-23', 'May, Jul, Sep, Nov, 2027, Mar'],
   ['1927-03-23', '1940, 1960, 1980, 2000, 2020'],
 ])('from %s to 23 March 2027 the ticks are %s', (from, labels) => {
   const ticks = timeTicks({ from, to: '2027-03-23' }, 300, format);
