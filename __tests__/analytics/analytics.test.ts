@@ -1,4 +1,4 @@
-import { createAnalytics, MAX_QUEUED_EVENTS } from '../../src/analytics/createAnalytics';
+import { createAnalytics } from '../../src/analytics/createAnalytics';
 import { storeKeys } from '../../src/constants/storeKeys';
 import { aBackupText, restoreText } from '../../test/backups';
 import { createTestPhone } from '../../test/testPhone';
@@ -20,9 +20,9 @@ test('only names from the closed set are queued', async () => {
   expect(await readQueue()).toEqual(['Calendar', 'night-logged']);
 });
 
-test('a full queue drops its oldest events', async () => {
+test('the queue keeps the newest 200 events', async () => {
   const { analytics, readQueue } = await launchWithSender();
-  const newest = Array(MAX_QUEUED_EVENTS).fill('Reports');
+  const newest = Array(200).fill('Reports');
   ['Calendar', 'Settings', ...newest].forEach(analytics.track);
   expect(await readQueue()).toEqual(newest);
 });

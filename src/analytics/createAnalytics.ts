@@ -3,7 +3,7 @@ import { type KeyValueStore, readStoredJson } from '../services/keyValueStore';
 import { createQueue } from '../utils/createQueue';
 import { type Analytics, type EventName, isEventName } from './types';
 
-export const MAX_QUEUED_EVENTS = 200;
+const MAX_QUEUED_EVENTS = 200;
 
 type Sender = (events: EventName[]) => Promise<void>;
 

@@ -16,31 +16,33 @@ const FEATURE_NAMES = [
   'csv-exported',
 ] as const;
 
-const SCREEN_NAMES: readonly ScreenName[] = [
-  'Calendar',
-  'Templates',
-  'Reports',
-  'Indicators',
-  'Settings',
-  'SleepForm',
-  'WorkoutForm',
-  'TemplateForm',
-  'PlanWeeks',
-  'ActivityTypes',
-  'ActivityTypeForm',
-  'Indicator',
-  'IndicatorForm',
-  'IndicatorValueForm',
-  'RestorePreview',
-  'ImportPreview',
-];
+// A record, so that the compiler notices a screen that is missing here.
+const SCREENS: Record<ScreenName, true> = {
+  Calendar: true,
+  Templates: true,
+  Reports: true,
+  Indicators: true,
+  Settings: true,
+  SleepForm: true,
+  WorkoutForm: true,
+  TemplateForm: true,
+  PlanWeeks: true,
+  ActivityTypes: true,
+  ActivityPicker: true,
+  ActivityTypeForm: true,
+  Indicator: true,
+  IndicatorForm: true,
+  IndicatorValueForm: true,
+  RestorePreview: true,
+  ImportPreview: true,
+};
 
 export type FeatureName = (typeof FEATURE_NAMES)[number];
 
 /** An event is its name and nothing else: no time, no id, no value. */
 export type EventName = ScreenName | FeatureName;
 
-const EVENT_NAMES: ReadonlySet<unknown> = new Set([...SCREEN_NAMES, ...FEATURE_NAMES]);
+const EVENT_NAMES: ReadonlySet<unknown> = new Set([...Object.keys(SCREENS), ...FEATURE_NAMES]);
 
 export const isEventName = (name: unknown): name is EventName => EVENT_NAMES.has(name);
 
