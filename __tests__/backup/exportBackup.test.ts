@@ -50,6 +50,13 @@ test.each([
   expect(statusOf(core).lastBackupAt).toBeNull();
 });
 
+test('restoring an older file leaves the time of the last backup as it is', async () => {
+  const { core } = await launchTestPhone();
+  await exportBackup(core, 'share');
+  await restoreText(core, aBackupText({ exportedAt: '2027-03-23T10:00:00+09:00' }));
+  expect(statusOf(core).lastBackupAt).toBe(NOW);
+});
+
 describe('the note about unsaved changes', () => {
   test('is due 30 days after the oldest change that no backup holds', async () => {
     const { core, clock, launch } = await launchTestPhone();

@@ -65,7 +65,10 @@ export async function startBackupTracker(services: Services, changes: ChangeSign
       const commitsInFile = commits;
       return () => recordBackup(exportedAt, commits === commitsInFile ? null : today());
     },
-    recordRestore: (exportedAt) => recordBackup(exportedAt, null),
+    recordRestore(exportedAt) {
+      const lastBackupAt = status.getState().lastBackupAt ?? exportedAt;
+      return recordBackup(Date.parse(lastBackupAt) > Date.parse(exportedAt) ? lastBackupAt : exportedAt, null);
+    },
     dismissNote: () => update({ noteDismissedOn: today() }),
   };
 }

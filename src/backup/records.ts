@@ -22,7 +22,7 @@ export interface Records {
 
 export type ListName = keyof Records;
 export type AnyRecord = Records[ListName][number];
-export type Tables = Record<ListName, Table<AnyRecord>>;
+type Tables = Record<ListName, Table<AnyRecord>>;
 
 /** Each comes after those that it refers to. */
 export const TABLES: Tables = {

@@ -7,24 +7,26 @@ import { colors, layouts, typography } from '../../constants/theme';
 import { useLocale } from '../../hooks';
 import { styles } from './styles';
 
-const LISTS: ListName[] = ['sleepEntries', 'workouts', 'templates', 'indicators', 'indicatorValues', 'activityTypes'];
+const ALWAYS_SHOWN: ListName[] = ['sleepEntries', 'workouts'];
+const SHOWN_IF_USED: ListName[] = ['templates', 'indicators', 'indicatorValues', 'activityTypes'];
 
 interface Props {
   present: Counts;
   incoming: Counts;
 }
 
-/** What the phone holds beside what it will hold. An arrow marks each count that would fall. */
+/** What the phone holds beside what it will hold. A sign marks each count that would fall. */
 const Comparison: FC<Props> = ({ present, incoming }) => {
   const { t, format } = useLocale();
+  const lists = [...ALWAYS_SHOWN, ...SHOWN_IF_USED.filter((list) => present[list] + incoming[list] > 0)];
   return (
     <RowGroup>
       <View aria-hidden style={styles.line}>
         <View style={layouts.fill} />
-        <Text style={[typography.caption, styles.column]}>{t('restore.now')}</Text>
-        <Text style={[typography.caption, styles.column]}>{t('restore.after')}</Text>
+        <Text style={styles.columnTitle}>{t('restore.now')}</Text>
+        <Text style={styles.columnTitle}>{t('restore.after')}</Text>
       </View>
-      {LISTS.map((list) => {
+      {lists.map((list) => {
         const label = t(list === 'activityTypes' ? 'restore.ownTypes' : `backup.lists.${list}`);
         const [now, after] = [format.number(present[list]), format.number(incoming[list])];
         const isFalling = incoming[list] < present[list];
@@ -37,11 +39,11 @@ const Comparison: FC<Props> = ({ present, incoming }) => {
             style={styles.line}
           >
             <Text style={styles.listName}>{label}</Text>
-            <Text style={[styles.present, styles.column]}>{now}</Text>
-            <Text style={[typography.heading, styles.column, isFalling && styles.falling]}>
-              {isFalling && <Icon name="arrow-down" size={14} color={colors.warning} />}
-              {after}
-            </Text>
+            <Text style={styles.present}>{now}</Text>
+            <View style={styles.incoming}>
+              {isFalling && <Icon name="alert-outline" size={16} color={colors.warning} />}
+              <Text style={[typography.heading, isFalling && styles.falling]}>{after}</Text>
+            </View>
           </View>
         );
       })}

@@ -22,7 +22,7 @@ const SettingsScreen: FC<TabProps<'Settings'>> = ({ navigation }) => {
           <RowGroup>
             <Row
               icon="shape-outline"
-              label={t('settings.activityTypes')}
+              label={t('activities.title')}
               onPress={() => navigation.navigate('ActivityTypes')}
             />
           </RowGroup>
