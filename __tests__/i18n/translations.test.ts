@@ -29,9 +29,8 @@ describe.each(LANGUAGES)('%s', (language) => {
   });
 
   test('has the placeholders of the English text', () => {
-    // English may say "one night" in words, but the same form also means 21 in Russian and 0 in French.
-    const rules = new Intl.PluralRules(language);
-    const isOneExact = [0, 21].every((count) => rules.select(count) !== 'one');
+    // English may say "one night" in words, but in Russian the same form also means 21.
+    const isOneExact = new Intl.PluralRules(language).select(21) !== 'one';
     const modelsOf = (key) => [key.replace(PLURAL_FORM, '_other'), ...(isOneExact ? [key] : [])];
     const matches = (key, text) => ENGLISH.has(key) && placeholdersOf(ENGLISH.get(key)) === placeholdersOf(text);
     expect(texts.filter(([key, text]) => !modelsOf(key).some((model) => matches(model, text)))).toEqual([]);
