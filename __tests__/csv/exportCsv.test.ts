@@ -113,3 +113,10 @@ test('only an export that was handed over is counted', async () => {
   await exportCsv(core, 'workouts');
   expect(track.mock.calls).toEqual([['csv-exported']]);
 });
+
+test('spaces put after an export’s commas do not end up in its notes', async () => {
+  const { core } = await phoneWith({ workouts: [aWorkout('2026-11-16', { note: 'Windy' })] });
+  const { text } = await createCsv(core, 'workouts');
+  const plan = await planOn((await phoneWith()).core, text.replaceAll(',', ', '));
+  expect(outline(plan)).toEqual(['2026-11-16 running 30 Windy']);
+});

@@ -27,9 +27,9 @@ const STATUSES = new Map(
 
 const isExported = (row: RowReader): boolean => row.raw('id').trim() !== '';
 
-/** An exported row's text comes back to the letter; a typed one is tidied. */
+/** An exported row's text comes back to the letter; a typed one, or one padded with spaces since, is tidied. */
 const readText = (row: RowReader, column: Column): string =>
-  unguardText(isExported(row) ? row.raw(column) : row.text(column));
+  unguardText(/^\S/.test(row.raw('id')) ? row.raw(column) : row.text(column));
 
 const readId = (row: RowReader): string | undefined => unguardText(row.raw('id').trim()) || undefined;
 
