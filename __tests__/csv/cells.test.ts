@@ -10,6 +10,7 @@ const yogaOn = (...dates) => typedWorkouts(...dates.map((date) => `"${date}",Yog
 describe('dates', () => {
   test.each([
     '2026-03-17 18:05',
+    '2026-03-17 18:04:30',
     '2026/3/17 18:04:30',
     '2026-03-17T17:05:00Z',
     '2026-03-17T18:05:29.999-0800',

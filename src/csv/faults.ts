@@ -1,4 +1,4 @@
-import type * as z from 'zod';
+import * as z from 'zod';
 import type { Format } from '../i18n/createFormat';
 import { type Translate, TRANSLATIONS } from '../i18n/translations';
 import { MAX_FILE_MEGABYTES } from '../services/files';
@@ -41,9 +41,18 @@ export const explainRowProblem = (problem: string, t: Translate, format: Format)
     ? t(`importProblems.${problem as RowProblemName}`)
     : explainProblem(problem, t, format);
 
+const compiledSchemas = new Map<z.ZodType, z.ZodType>();
+
+function compileOnce<Schema extends z.ZodType>(schema: Schema): Schema {
+  if (!compiledSchemas.has(schema)) {
+    compiledSchemas.set(schema, z.compile(schema));
+  }
+  return compiledSchemas.get(schema) as Schema;
+}
+
 /** Holds an imported record to the schema that a typed one must pass. */
 export function checked<Item>(schema: z.ZodType<Item>, record: NoInfer<Item>): Item {
-  const result = schema.safeParse(record);
+  const result = compileOnce(schema).safeParse(record);
   if (!result.success) {
     throw new RowError({ problem: result.error.issues[0].message });
   }

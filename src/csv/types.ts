@@ -22,7 +22,7 @@ export interface Additions {
 export const SKIP_REASONS = ['alreadyLogged', 'repeated', 'nap', 'shorter', 'noSleep'] as const;
 export type SkipReason = (typeof SKIP_REASONS)[number];
 
-export interface InvalidRow extends Fault {
+interface InvalidRow extends Fault {
   row: number;
 }
 

@@ -5,7 +5,7 @@ import { rowProblem } from '../faults';
 import type { Column } from '../table/types';
 import { type DateMeanings, dayAt, lacksYear, readDate } from './readDate';
 import { RowValues } from './RowValues';
-import { isRoundedNumber, readOffset, splitStamp, type Stamp } from './splitStamp';
+import { isRoundedNumber, readOffset, splitPlainStamp, splitStamp, type Stamp } from './splitStamp';
 import { isKnownZone, readInZone, showInZone, type Zone } from './wallClock';
 
 interface Place {
@@ -49,6 +49,10 @@ export class RowReader extends RowValues {
   }
 
   private stamp(column: Column): Stamp {
+    const plain = splitPlainStamp(this.raw(column));
+    if (plain) {
+      return plain;
+    }
     const text = this.requiredValue(column);
     return isRoundedNumber(text) ? this.fail(column, rowProblem('roundedTime')) : splitStamp(text);
   }

@@ -12,6 +12,7 @@ export interface Stamp {
   offset?: number | 'utc';
 }
 
+const PLAIN_STAMP = /^\d{4}-\d\d-\d\d ([01]\d|2[0-3]):[0-5]\d:[0-5]\d$/;
 const OFFSET = /^(?:UTC|GMT)?\s*(?:Z|([+−-])([01]?\d)(?::?([0-5]\d))?)?$/i;
 const CLOCK =
   /(?:^|[\sT,])(\d{1,2})(?:[:h.](\d\d)(?::(\d\d(?:[.,]\d+)?))?|(?=\s*[ap]\.?\s?m))\s*(?:([ap])\.?\s?m\.?)?\s*((?:UTC|GMT)?(?:Z|[+−-][\d:]{1,5})?)$/i;
@@ -56,6 +57,17 @@ function readCount(count: number): Stamp | undefined {
 
 const putHalfBehind = (_found: string, morning: string | undefined, time: string): string =>
   ` ${time} ${morning ? 'AM' : 'PM'}`;
+
+const twoDigitsAt = (text: string, index: number): number => Number(text[index]) * 10 + Number(text[index + 1]);
+
+/** A quick way for "2026-02-03 23:10:00", which is how most apps write. Null for any other spelling. */
+export const splitPlainStamp = (cell: string): Stamp | null =>
+  PLAIN_STAMP.test(cell)
+    ? {
+        date: cell.slice(0, 10),
+        minutes: twoDigitsAt(cell, 11) * 60 + twoDigitsAt(cell, 14) + Math.round(twoDigitsAt(cell, 17) / 60),
+      }
+    : null;
 
 /** Takes the time and offset off the end. What it cannot read stays in `date`, and fails there. */
 export function splitStamp(cell: string): Stamp {

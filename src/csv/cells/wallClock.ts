@@ -1,5 +1,14 @@
 import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
-import { type DateTime, dateTimeAtOffset, dateTimeInZone, dayOf, instantInZone, offsetAt, timeOf } from '../../dates';
+import {
+  type DateTime,
+  dateTimeAtOffset,
+  dateTimeInZone,
+  dayOf,
+  instantInZone,
+  offsetAt,
+  timeFromMinutes,
+  timeOf,
+} from '../../dates';
 
 /** An offset in minutes, or a zone's name. */
 export type Zone = number | string;
@@ -23,17 +32,32 @@ function steadyOffset(moment: number, zone: string): number | null {
 export const isKnownZone = (name: string, moment: number): boolean =>
   !Number.isNaN(steadyOffset(moment, name) ?? offsetAt(moment, name));
 
-export const showInZone = (instant: number, zone: Zone): DateTime =>
-  dateTimeAtOffset(instant, typeof zone === 'number' ? zone : (steadyOffset(instant, zone) ?? offsetAt(instant, zone)));
+let lastDay = { midnight: NaN, offset: NaN, before: '', after: '' };
+
+/** Writing a date is slow, and a day's wake time and bedtime differ only in the middle. */
+function write(wallClock: number, offset: number): DateTime {
+  const midnight = Math.floor(wallClock / millisecondsInDay) * millisecondsInDay;
+  if (lastDay.midnight !== midnight || lastDay.offset !== offset) {
+    const text = dateTimeAtOffset(midnight - offset * millisecondsInMinute, offset);
+    lastDay = { midnight, offset, before: text.slice(0, 11), after: text.slice(16) };
+  }
+  return lastDay.before + timeFromMinutes((wallClock - midnight) / millisecondsInMinute) + lastDay.after;
+}
+
+/** For a whole minute, as all of a file's times are once rounded. */
+export function showInZone(instant: number, zone: Zone): DateTime {
+  const offset = typeof zone === 'number' ? zone : (steadyOffset(instant, zone) ?? offsetAt(instant, zone));
+  return write(instant + offset * millisecondsInMinute, offset);
+}
 
 /** `wallClock` is what the clocks showed, counted in milliseconds as if it were UTC. */
 export function readInZone(wallClock: number, zone: Zone): DateTime {
   if (typeof zone === 'number') {
-    return dateTimeAtOffset(wallClock - zone * millisecondsInMinute, zone);
+    return write(wallClock, zone);
   }
   const offset = steadyOffset(wallClock, zone);
   if (offset !== null) {
-    return readInZone(wallClock, offset);
+    return write(wallClock, offset);
   }
   const written = dateTimeAtOffset(wallClock, 0);
   return dateTimeInZone(instantInZone(dayOf(written), timeOf(written), zone), zone);

@@ -15,7 +15,7 @@ export function indexHeader(header: readonly string[]): HeaderIndex {
   return index;
 }
 
-export const findName = (index: HeaderIndex, names: readonly string[]): number | undefined =>
+const findName = (index: HeaderIndex, names: readonly string[]): number | undefined =>
   names.map((name) => index.get(nameKey(name))).find((position) => position !== undefined);
 
 export const hasAnyName = (index: HeaderIndex, names: readonly string[]): boolean =>
