@@ -3,7 +3,7 @@ const reactNative = require('@react-native/eslint-config/flat');
 const standIns = { group: ['**/dev/**', '**/test/**'], message: 'Entry points hand stand-ins in.' };
 
 module.exports = [
-  { ignores: ['dist/', '.expo/', 'android/', 'ios/', 'test-results/'] },
+  { ignores: ['**/dist/', '**/.expo/', 'android/', 'ios/', 'test-results/'] },
   ...reactNative,
   {
     // The project has no Flow, and the Flow plugin's rules do not load in ESLint 9.

@@ -1,17 +1,15 @@
 import '@expo/metro-runtime';
 import './preview.css';
-import iconFont from '@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf';
 import { registerRootComponent } from 'expo';
-import { loadAsync } from 'expo-font';
 import { enableScreens } from 'react-native-screens';
 import App from '../App';
+import { loadIconFont } from './loadIconFont';
 import Panel from './panel/Panel';
 import PhoneFrame from './PhoneFrame';
 import { previewServices } from './previewServices';
 import { previewTools } from './previewTools';
 
-// On a phone the font is part of the native project.
-loadAsync({ MaterialDesignIcons: iconFont });
+loadIconFont();
 
 // As on a phone, a screen that is covered leaves the page.
 enableScreens();

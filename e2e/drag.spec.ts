@@ -29,9 +29,9 @@ test.describe('with a mouse', () => {
     test(`a drop on a past day of the ${view} view logs a done workout, with Undo`, async ({ app }) => {
       await app.openWith({ templates }, `/${view}/2027-03-23`);
       await dropOn(app, '2027-03-22');
-      await expectSpoken(app, '2027-03-22', /Morning run, Done/);
+      await expect(app.phone.getByLabel('Monday 22 March. Morning run, Done')).toBeVisible();
       await app.button('Undo').click();
-      await expectSpoken(app, '2027-03-22', 'Monday 22 March');
+      await expect(app.phone.getByLabel('Monday 22 March', { exact: true })).toBeVisible();
     });
   }
 
