@@ -25,6 +25,12 @@ module.exports = {
       preset: 'jest-expo',
       testMatch: ['<rootDir>/__tests__/**/*.test.tsx'],
       setupFiles: ['<rootDir>/test/hermesIntl.ts'],
+      // Metro compiles this library from source. In its prebuilt files, the gestures are not worklets.
+      moduleNameMapper: {
+        '^react-native-gesture-handler$': 'react-native-gesture-handler/src',
+        '^react-native-gesture-handler/ReanimatedSwipeable$':
+          'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+      },
       setupFilesAfterEnv: ['<rootDir>/test/nativeSetup.ts'],
       transformIgnorePatterns,
     },

@@ -5,6 +5,7 @@ import { join } from 'node:path';
 import { createSampleHistory } from '../../dev/sample/createSampleHistory';
 import { storeKeys } from '../../src/constants/storeKeys';
 import { aBackupText, readEverything, restoreText } from '../../test/backups';
+import { failStatement } from '../../test/failStatement';
 import { aNight, aTemplate, aWorkout } from '../../test/records';
 import { createTestPhone, launchTestPhone } from '../../test/testPhone';
 
@@ -35,17 +36,6 @@ beforeAll(async () => {
   await restoreText(core, NEW);
   wholly.new = await readEverything(core);
 });
-
-/** Fails the statement with this number, and lists those that were tried. */
-function failStatement(connection, failing) {
-  const tried = [];
-  for (const method of ['execAsync', 'runAsync', 'getAllAsync']) {
-    const original = connection[method];
-    connection[method] = (source, params) =>
-      tried.push(source) === failing ? Promise.reject(new Error('disk I/O error')) : original(source, params);
-  }
-  return tried;
-}
 
 test('whichever statement fails, the restore says so and everything stays as it was', async () => {
   const failed = [];

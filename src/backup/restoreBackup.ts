@@ -2,6 +2,7 @@ import { dateTimeAt } from '../dates';
 import { defaultSettings, salvageSettings } from '../settings/rules';
 import type { Settings } from '../settings/types';
 import type { Core } from '../startup/types';
+import { askForSteps } from '../steps/access';
 import { sumBy } from '../utils/collections';
 import { countStoredRecords, hasRecords } from './counts';
 import { LIST_NAMES, replaceAllRecords } from './records';
@@ -13,12 +14,13 @@ const completeSettings = (core: Core, given: Partial<Settings>, { language, anal
   salvageSettings(given, { ...defaultSettings(core.services.readPhoneConventions()), language, analyticsEnabled });
 
 /** Has the reminders scheduled afresh, and asks for the permissions that the restored data needs. */
-export async function announceRestore({ changes, services, state }: Core): Promise<void> {
+export async function announceRestore(core: Core): Promise<void> {
+  const { changes, state } = core;
   changes.emit('restore');
   // Android shows one permission prompt at a time, and the reminders' comes first.
   await changes.settled();
   if (state.getState().settings.stepsEnabled) {
-    services.steps.requestPermission().catch(() => undefined);
+    askForSteps(core);
   }
 }
 

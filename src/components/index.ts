@@ -22,6 +22,7 @@ export { default as ScreenHeader } from './layout/ScreenHeader';
 export { default as ScrollContent } from './layout/ScrollContent';
 export { default as Section } from './layout/Section';
 export { default as TabHeader } from './layout/TabHeader';
+export { default as NoIndicators } from './NoIndicators';
 export { default as PeriodHeader } from './periods/PeriodHeader';
 export { default as ProgressBar } from './ProgressBar';
 export { default as ChoiceRow } from './rows/ChoiceRow';

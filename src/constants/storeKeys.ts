@@ -3,4 +3,5 @@ export const storeKeys = {
   settings: 'duskstride.settings',
   backupStatus: 'duskstride.backupStatus',
   analyticsQueue: 'duskstride.analyticsQueue',
+  notificationsAsked: 'duskstride.notificationsAsked',
 } as const;

@@ -4,7 +4,8 @@ import type { Day, DayRange, Weekday } from './types';
 
 export const SUPPORTED_DAYS: DayRange = { from: '1900-01-01', to: '2199-12-31' };
 
-const dayAt = (instant: number): Day => new Date(instant).toISOString().slice(0, 10);
+/** The day that an instant has in UTC. */
+export const dayAt = (instant: number): Day => new Date(instant).toISOString().slice(0, 10);
 
 const monthIndexOf = (day: Day): number => Number(day.slice(5, 7)) - 1;
 

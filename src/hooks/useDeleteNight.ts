@@ -11,10 +11,6 @@ export function useDeleteNight(): (night: SleepEntry) => Promise<boolean> {
   const askToDelete = useAskToDelete();
   return async ({ id, nightDate, durationMin }) => {
     const details = joinDetails(format.heading(nightDate, 'full'), format.duration(durationMin));
-    const isSure = await askToDelete(t('sleepForm.deleteTitle'), details);
-    if (isSure) {
-      await deleteNight(core, id);
-    }
-    return isSure;
+    return askToDelete(t('sleepForm.deleteTitle'), details, () => deleteNight(core, id));
   };
 }

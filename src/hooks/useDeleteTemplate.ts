@@ -12,10 +12,6 @@ export function useDeleteTemplate(): (template: Template) => Promise<boolean> {
   return async ({ id, name }) => {
     const count = await core.database.read((sql) => countTemplateWorkouts(sql, id));
     const message = count > 0 ? t('templates.deleteUsed', { count }) : t('templates.deleteUnused');
-    const isSure = await askToDelete(t('common.deleteNamed', { name }), message);
-    if (isSure) {
-      await deleteTemplate(core, id);
-    }
-    return isSure;
+    return askToDelete(t('common.deleteNamed', { name }), message, () => deleteTemplate(core, id));
   };
 }

@@ -21,10 +21,6 @@ export function useDeleteReading(): (reading: Reading) => Promise<boolean> {
   const askToDelete = useAskToDelete();
   return async ({ indicator: { name, unit }, entry: { id, date, value } }) => {
     const details = joinDetails(name, showValue(value, unit, format), format.day(date, 'dayMonthYear'));
-    const isConfirmed = await askToDelete(t('indicators.deleteValueTitle'), details);
-    if (isConfirmed) {
-      await deleteIndicatorValue(core, id);
-    }
-    return isConfirmed;
+    return askToDelete(t('indicators.deleteValueTitle'), details, () => deleteIndicatorValue(core, id));
   };
 }

@@ -7,7 +7,7 @@ import { fr } from 'date-fns/locale/fr';
 import { it } from 'date-fns/locale/it';
 import { ptBR } from 'date-fns/locale/pt-BR';
 import { ru } from 'date-fns/locale/ru';
-import { type Day, type DayRange, dayToDate, type TimeOfDay, yearOf } from '../dates';
+import { type Day, type DayRange, dayToDate, isWithin, monthRange, type TimeOfDay, yearOf } from '../dates';
 import { fromKm } from '../utils/distance';
 import type { DecimalMark } from '../utils/readNumber';
 import type { Conventions, Language } from './languages';
@@ -44,7 +44,7 @@ export interface Format extends Conventions {
   heading(day: Day, style: DayStyle): string;
   /** "23 Mar", with the year when it is not today's. */
   shortDay(day: Day, today: Day): string;
-  /** "22 Mar – 28 Mar 2027" */
+  /** "22–28 Mar 2027", "29 Mar – 4 Apr 2027" */
   range(range: DayRange): string;
 }
 
@@ -99,6 +99,9 @@ export function createFormat(conventions: Conventions, t: Translate): Format {
     day,
     heading: (date, style) => day(date, style).replace(/^./, (letter) => letter.toUpperCase()),
     shortDay,
-    range: ({ from, to }) => (from === to ? '' : `${shortDay(from, to)} – `) + day(to, 'dayMonthYear'),
+    range({ from, to }) {
+      const start = isWithin(from, monthRange(to)) ? `${day(from, 'dayOfMonth')}–` : `${shortDay(from, to)} – `;
+      return (from === to ? '' : start) + day(to, 'dayMonthYear');
+    },
   };
 }

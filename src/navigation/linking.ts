@@ -4,11 +4,14 @@ import {
   type LinkingOptions,
   type NavigationAction,
 } from '@react-navigation/native';
+import { Linking } from 'react-native';
 import { LINK_PREFIX } from '../constants/links';
 import type { StackParams } from './types';
 
 export const linking = {
   prefixes: [LINK_PREFIX],
+  // The default gives up after 150 ms, which would lose the widget's link on a slow cold start.
+  getInitialURL: () => Linking.getInitialURL(),
   config: {
     initialRouteName: 'Tabs',
     screens: {

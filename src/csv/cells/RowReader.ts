@@ -1,9 +1,9 @@
 import { millisecondsInMinute, minutesInDay } from 'date-fns/constants';
-import { type DateTime, type Day, dayOf, timeFromMinutes, timeOf, type TimeOfDay } from '../../dates';
+import { type DateTime, type Day, dayAt, dayOf, timeFromMinutes, timeOf, type TimeOfDay } from '../../dates';
 import { problem } from '../../validation/problems';
 import { rowProblem } from '../faults';
 import type { Column } from '../table/types';
-import { type DateMeanings, dayAt, lacksYear, readDate } from './readDate';
+import { type DateMeanings, lacksYear, readDate } from './readDate';
 import { RowValues } from './RowValues';
 import { isRoundedNumber, readOffset, splitPlainStamp, splitStamp, type Stamp } from './splitStamp';
 import { isKnownZone, readInZone, showInZone, type Zone } from './wallClock';

@@ -1,5 +1,5 @@
 import { isExists } from 'date-fns/isExists';
-import type { Day } from '../../dates';
+import { dayAt } from '../../dates';
 import { monthOfName } from './monthNames';
 import { DATE_ORDERS, type DateOrder, type DateQuestion } from './types';
 
@@ -60,8 +60,6 @@ export function readDate(text: string): number | DateMeanings | undefined {
     yearFirst: /^\d\d-\d\d-\d\d$/.test(text) ? midnightOf(first, Number(second), Number(third)) : undefined,
   };
 }
-
-export const dayAt = (wallClock: number): Day => new Date(wallClock).toISOString().slice(0, 10);
 
 /** The order that all of a file's dates agree on, or the question to ask when they allow several or contradict. */
 export function settleDateOrder(texts: readonly string[]): DateOrder | DateQuestion {

@@ -1,6 +1,6 @@
 import { millisecondsInDay, millisecondsInMinute, millisecondsInSecond } from 'date-fns/constants';
+import { dayAt } from '../../dates';
 import { readNumber } from '../../utils/readNumber';
-import { dayAt } from './readDate';
 
 /** A cell with a date, a time of day or both. */
 export interface Stamp {

@@ -17,16 +17,19 @@ export function useDeleteActivityType(): (type: ActivityType) => Promise<boolean
       workouts > 0 && t('common.workoutCount', { count: workouts }),
       templates > 0 && t('templates.count', { count: templates }),
     );
-    const isSure = await (uses
-      ? askToConfirm({
-          title: t('activities.inUseTitle', { name }),
-          message: t('activities.inUse', { uses }),
-          confirmLabel: t('activities.archive'),
-        })
-      : askToDelete(t('common.deleteNamed', { name }), t('activities.deleteUnused')));
-    if (isSure) {
-      await (uses ? setArchived(core, id, true) : deleteActivityType(core, id));
+    if (uses === '') {
+      return askToDelete(t('common.deleteNamed', { name }), t('activities.deleteUnused'), () =>
+        deleteActivityType(core, id),
+      );
     }
-    return isSure;
+    const wantsArchive = await askToConfirm({
+      title: t('activities.inUseTitle', { name }),
+      message: t('activities.inUse', { uses }),
+      confirmLabel: t('activities.archive'),
+    });
+    if (wantsArchive) {
+      await setArchived(core, id, true);
+    }
+    return wantsArchive;
   };
 }

@@ -4,8 +4,7 @@ import { useStore } from 'zustand';
 import { isBackupDue } from '../../backup/backupTracker';
 import { Icon, IconButton, Tappable } from '../../components';
 import { colors, COMPACT_FONT_SCALE, layouts, spacing, surfaces, typography } from '../../constants/theme';
-import { useCore, useLocale, useToday } from '../../hooks';
-import { useExportBackup } from '../../hooks/useExportBackup';
+import { useCore, useExportBackup, useLocale, useToday } from '../../hooks';
 
 /** Appears once changes have gone a month without a backup. */
 const BackupNote: FC = () => {

@@ -2,8 +2,7 @@ import type { FC } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { Icon } from '../../components';
 import { colors, COMPACT_FONT_SCALE, layouts, spacing, typography } from '../../constants/theme';
-import { useLocale, useSettings } from '../../hooks';
-import { useTodaySteps } from '../../hooks/useTodaySteps';
+import { useLocale, useSettings, useTodaySteps } from '../../hooks';
 import { NO_VALUE } from '../../i18n/createFormat';
 
 const TodaySteps: FC = () => {

@@ -21,7 +21,7 @@ const OpenQuestions: FC<Props> = ({ plan: { questions, answers }, onAnswer }) =>
         <Section title={t('historyImport.whichUnit')}>
           <SegmentedControl
             label={t('historyImport.whichUnit')}
-            options={DISTANCE_UNITS.map((value) => ({ value, label: t(`historyImport.units.${value}`) }))}
+            options={DISTANCE_UNITS.map((value) => ({ value, label: t(`settings.distanceUnits.${value}`) }))}
             value={answers.distanceUnit}
             onChange={(distanceUnit) => onAnswer({ distanceUnit })}
           />

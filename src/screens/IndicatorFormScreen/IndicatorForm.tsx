@@ -33,12 +33,10 @@ const IndicatorForm: FC<Props> = ({ stored }) => {
   async function askAndDelete({ id, name }: Indicator): Promise<boolean> {
     const count = await core.database.read((sql) => countValues(sql, id));
     const message = count === 0 ? t('indicators.deleteWithoutValues') : t('indicators.deleteWithValues', { count });
-    const isConfirmed = await askToDelete(t('indicators.deleteTitle', { name }), message);
-    if (isConfirmed) {
+    return askToDelete(t('common.deleteNamed', { name }), message, async () => {
       await deleteIndicator(core, id);
       isDeleted.current = true;
-    }
-    return isConfirmed;
+    });
   }
 
   return (
@@ -50,7 +48,7 @@ const IndicatorForm: FC<Props> = ({ stored }) => {
       <TextField
         control={control}
         name="name"
-        label={t('indicators.name')}
+        label={t('common.name')}
         placeholder={t('indicators.nameExample')}
         autoFocus={!opened}
       />

@@ -1,6 +1,6 @@
 import type { FC } from 'react';
 import { Screen } from '../../components';
-import { useIndicator } from '../../hooks/useIndicators';
+import { useIndicator } from '../../hooks';
 import type { StackProps } from '../../navigation/types';
 import IndicatorForm from './IndicatorForm';
 

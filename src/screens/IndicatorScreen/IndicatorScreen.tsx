@@ -1,7 +1,6 @@
 import type { FC } from 'react';
 import { Button, Footer, IconButton, Screen, ScreenHeader } from '../../components';
-import { useLocale, useToday } from '../../hooks';
-import { useIndicator } from '../../hooks/useIndicators';
+import { useIndicator, useLocale, useToday } from '../../hooks';
 import type { StackProps } from '../../navigation/types';
 import History from './History';
 

@@ -1,8 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { Row, RowGroup, SwipeToDelete } from '../../components';
-import { useAttempt, useLocale } from '../../hooks';
-import { useDeleteReading } from '../../hooks/useIndicators';
+import { useAttempt, useDeleteReading, useLocale } from '../../hooks';
 import { showValue } from '../../indicators/showValue';
 import type { Reading } from '../../indicators/types';
 

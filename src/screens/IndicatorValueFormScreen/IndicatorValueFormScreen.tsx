@@ -1,8 +1,6 @@
 import type { FC } from 'react';
-import { Screen, ScreenHeader, ScrollContent } from '../../components';
-import NoIndicators from '../../components/NoIndicators';
-import { useLocale, useStoredData, useToday } from '../../hooks';
-import { useIndicatorOverviews } from '../../hooks/useIndicators';
+import { NoIndicators, Screen, ScreenHeader, ScrollContent } from '../../components';
+import { useIndicatorOverviews, useLocale, useStoredData, useToday } from '../../hooks';
 import { indicatorValueTable } from '../../indicators/storage';
 import type { StackProps } from '../../navigation/types';
 import ValueForm from './ValueForm';

@@ -1,8 +1,6 @@
 import type { FC } from 'react';
-import { Button, Screen, ScrollContent, TabHeader } from '../../components';
-import NoIndicators from '../../components/NoIndicators';
-import { useLocale } from '../../hooks';
-import { useIndicatorOverviews } from '../../hooks/useIndicators';
+import { Button, NoIndicators, Screen, ScrollContent, TabHeader } from '../../components';
+import { useIndicatorOverviews, useLocale } from '../../hooks';
 import type { TabProps } from '../../navigation/types';
 import IndicatorCard from './IndicatorCard';
 

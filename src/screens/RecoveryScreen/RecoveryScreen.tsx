@@ -1,7 +1,6 @@
 import type { FC } from 'react';
 import { Button, EmptyState, Footer, Screen, ScrollContent } from '../../components';
-import { useLocale } from '../../hooks';
-import { useExportBackup } from '../../hooks/useExportBackup';
+import { useExportBackup, useLocale } from '../../hooks';
 
 interface Props {
   onRetry: () => void;

@@ -1,8 +1,7 @@
 import type { FC } from 'react';
 import { readKeptAt } from '../../backup/storage';
 import { Row, RowGroup } from '../../components';
-import { useLocale, useStoredData } from '../../hooks';
-import { useDescribeMoment } from '../../hooks/useDescribeMoment';
+import { useDescribeMoment, useLocale, useStoredData } from '../../hooks';
 
 interface Props {
   /** Whether the phone has records of its own. */

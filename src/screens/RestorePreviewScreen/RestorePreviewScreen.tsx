@@ -13,8 +13,7 @@ import {
   ScrollContent,
 } from '../../components';
 import { colors, typography } from '../../constants/theme';
-import { useLocale, useStoredData } from '../../hooks';
-import { useDescribeMoment } from '../../hooks/useDescribeMoment';
+import { useDescribeMoment, useLocale, useStoredData } from '../../hooks';
 import Comparison from './Comparison';
 import Consequences from './Consequences';
 import { styles } from './styles';

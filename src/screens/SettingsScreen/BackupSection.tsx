@@ -2,10 +2,15 @@ import type { FC } from 'react';
 import { useStore } from 'zustand';
 import { readKeptAt } from '../../backup/storage';
 import { Row, RowGroup, Section } from '../../components';
-import { useCore, useLocale, useStoredData } from '../../hooks';
-import { useDescribeMoment } from '../../hooks/useDescribeMoment';
-import { useExportBackup } from '../../hooks/useExportBackup';
-import { useRestoreBackup, useRestoreKeptCopy } from '../../hooks/useRestoreBackup';
+import {
+  useCore,
+  useDescribeMoment,
+  useExportBackup,
+  useLocale,
+  useRestoreBackup,
+  useRestoreKeptCopy,
+  useStoredData,
+} from '../../hooks';
 
 const BackupSection: FC = () => {
   const { t } = useLocale();

@@ -2,8 +2,7 @@ import type { FC } from 'react';
 import { Row, RowGroup, Section } from '../../components';
 import { exportCsv } from '../../csv/exportCsv';
 import type { Subject } from '../../csv/formats/types';
-import { useAttempt, useCore, useLocale } from '../../hooks';
-import { useImportHistory } from '../../hooks/useImportHistory';
+import { useAttempt, useCore, useImportHistory, useLocale } from '../../hooks';
 import { showToast } from '../../overlays';
 
 function useCsvExport(): (subject: Subject) => Promise<void> {

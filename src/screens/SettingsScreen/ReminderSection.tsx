@@ -1,24 +1,25 @@
 import { type FC, useState } from 'react';
 import { ChoiceRow, ReminderSwitchRow, Row, RowGroup, Section } from '../../components';
-import { useAttempt, useCore, useLocale, useSettings } from '../../hooks';
+import { useCore, useLocale, useSettings } from '../../hooks';
 import { describeLead } from '../../reminders/describeLead';
 import type { Settings } from '../../settings/types';
+import { useChangeSettings } from './useChangeSettings';
 
 const STARTER_BEDTIME = '22:30';
 const LEAD_MINUTES = [0, 5, 10, 15, 30, 60, 120, 1440];
 
 const ReminderSection: FC = () => {
-  const { services, changeSettings } = useCore();
+  const { SystemPicker } = useCore().services;
   const { t, format } = useLocale();
   const { bedtimeReminder, workoutLeadMin } = useSettings();
-  const attempt = useAttempt();
+  const changeSettings = useChangeSettings();
   const [isPicking, setIsPicking] = useState(false);
   // A restored backup can hold a lead time that is not on the list.
   const leads = [...new Set([...LEAD_MINUTES, workoutLeadMin])].sort((one, other) => one - other);
 
   const change = (changes: Partial<Settings>): void => {
     setIsPicking(false);
-    attempt(() => changeSettings(changes));
+    changeSettings(changes);
   };
 
   return (
@@ -48,7 +49,7 @@ const ReminderSection: FC = () => {
         />
       </RowGroup>
       {isPicking && (
-        <services.SystemPicker
+        <SystemPicker
           mode="time"
           title={t('reminders.bedtime')}
           value={bedtimeReminder ?? STARTER_BEDTIME}

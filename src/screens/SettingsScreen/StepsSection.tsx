@@ -1,7 +1,6 @@
 import type { FC } from 'react';
 import { Row, RowGroup, Section, SwitchRow } from '../../components';
-import { useAttempt, useCore, useLocale, useSettings } from '../../hooks';
-import { useTodaySteps } from '../../hooks/useTodaySteps';
+import { useAttempt, useCore, useLocale, useSettings, useTodaySteps } from '../../hooks';
 import { NO_VALUE } from '../../i18n/createFormat';
 import { showToast } from '../../overlays';
 import { askForSteps, reviewStepsAccess } from '../../steps/access';

@@ -11,10 +11,10 @@ import notifee, {
 } from '@notifee/react-native';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Linking, Platform } from 'react-native';
+import { storeKeys } from '../../constants/storeKeys';
 import { colors } from '../../constants/theme';
 import type { NotificationPermission, NotificationResponse, Notifier } from '../notifier';
 
-const storeKeys = { notificationsAsked: 'duskstride.notificationsAsked' };
 const MARK_DONE = 'mark-done';
 
 async function permissionIn({ authorizationStatus }: NotificationSettings): Promise<NotificationPermission> {

@@ -4,8 +4,7 @@ import { Text } from 'react-native';
 import { EntryCard, Section, SwipeToDelete } from '../../../components';
 import { typography } from '../../../constants/theme';
 import type { Day } from '../../../dates';
-import { useAttempt, useLocale, useStoredData } from '../../../hooks';
-import { useDeleteReading } from '../../../hooks/useIndicators';
+import { useAttempt, useDeleteReading, useLocale, useStoredData } from '../../../hooks';
 import { showValue } from '../../../indicators/showValue';
 import { readDayReadings } from '../../../indicators/storage';
 
