@@ -13,7 +13,8 @@ export async function expectTile(app, day, tone, text = '') {
   await expect(app.handle(`day-${day}`)).toContainText(text);
 }
 
-export const expectSpoken = (app, day, pattern) => expect(app.handle(`day-${day}`)).toHaveAccessibleName(pattern);
+export const expectSpoken = (app, day, pattern) =>
+  expect(app.handle(`day-${day}`).locator('xpath=ancestor-or-self::*[@aria-label][1]')).toHaveAccessibleName(pattern);
 
 /** Wide enough for the panel beside the phone frame. */
 export const WITH_PANEL = { viewport: { width: 1200, height: 900 } };

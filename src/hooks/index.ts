@@ -1,5 +1,6 @@
 export * from './useAskToDelete';
 export * from './useAttempt';
+export * from './useCatalog';
 export * from './useCore';
 export * from './useDeleteNight';
 export * from './useDeleteTemplate';

@@ -1,6 +1,5 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import type { Sql } from '../database/types';
-import { type Catalog, readCatalog } from '../workouts/naming';
 import { useCore } from './useCore';
 
 export const STORED_DATA_KEY = 'stored';
@@ -17,5 +16,3 @@ export function useStoredData<Data>(key: readonly unknown[], read: (sql: Sql) =>
     placeholderData: keepPreviousData,
   }).data;
 }
-
-export const useCatalog = (): Catalog | undefined => useStoredData(['catalog'], readCatalog);

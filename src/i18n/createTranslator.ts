@@ -21,5 +21,9 @@ export function createTranslator(language: Language): Translate {
     interpolation: { escape: (value) => value.replaceAll('{', HIDDEN_BRACE) },
     postProcess: 'showBraces',
   });
-  return i18n.getFixedT(language);
+  const translate = i18n.getFixedT(language) as (key: string, values?: object) => string;
+  // Most texts have no values, and a month of tiles asks for the same few hundreds of times.
+  const plainTexts: Record<string, string> = {};
+  return ((key: string, values?: object) =>
+    values ? translate(key, values) : (plainTexts[key] ??= translate(key))) as Translate;
 }

@@ -15,10 +15,17 @@ export interface Catalog {
   templates: ReadonlyMap<string, Template>;
 }
 
-export const readCatalog = async (sql: Sql): Promise<Catalog> => ({
-  activityTypes: indexBy(await activityTypeTable.select(sql), (type) => type.id),
-  templates: indexBy(await readTemplates(sql), (template) => template.id),
+type CatalogRows = [ActivityType[], Template[]];
+
+export const readCatalogRows = (sql: Sql): Promise<CatalogRows> =>
+  Promise.all([activityTypeTable.select(sql), readTemplates(sql)]);
+
+export const catalogOf = ([activityTypes, templates]: CatalogRows): Catalog => ({
+  activityTypes: indexBy(activityTypes, (type) => type.id),
+  templates: indexBy(templates, (template) => template.id),
 });
+
+export const readCatalog = async (sql: Sql): Promise<Catalog> => catalogOf(await readCatalogRows(sql));
 
 /** Its template's name, otherwise its type's. */
 export function workoutTitle(

@@ -13,6 +13,9 @@ interface Props {
   tallestRatio?: number;
 }
 
+/** For screen readers and keyboards alike. */
+const OUT_OF_REACH = { 'aria-hidden': true, inert: true };
+
 /** A page that is still wanted stays in its slot, already drawn; a new one takes over a slot that has come free. */
 function useSlots(pages: string[]): string[] {
   const [slots, setSlots] = useState(pages);
@@ -35,14 +38,14 @@ const Pager: FC<Props> = ({ pages, renderPage, onSwipe, tallestRatio }) => {
   return (
     <GestureDetector gesture={gesture} touchAction="pan-y">
       <View onLayout={onLayout} collapsable={false} style={[styles.window, { maxHeight }]}>
-        <Animated.View style={[styles.grow, trackStyle]}>
+        <Animated.View style={[styles.track, trackStyle]}>
           {slots.map((page, slot) => {
             const offset = pages.indexOf(page) - 1;
             return (
               <View
                 key={slot}
-                aria-hidden={offset !== 0}
-                style={[offset === 0 ? styles.grow : styles.waiting, { left: `${(restingPlace + offset) * 100}%` }]}
+                {...(offset !== 0 && OUT_OF_REACH)}
+                style={[styles.page, { transform: [{ translateX: `${(restingPlace + offset) * 100}%` }] }]}
               >
                 {renderPage(page, isSwiping)}
               </View>
@@ -56,8 +59,9 @@ const Pager: FC<Props> = ({ pages, renderPage, onSwipe, tallestRatio }) => {
 
 const styles = StyleSheet.create({
   window: { flexGrow: 1, overflow: 'hidden' },
-  grow: { flexGrow: 1 },
-  waiting: { position: 'absolute', top: 0, bottom: 0, width: '100%' },
+  track: { flexGrow: 1, flexDirection: 'row' },
+  // All three are laid out in one place and moved apart, so that turning a page needs no layout.
+  page: { width: '100%', marginRight: '-100%' },
 });
 
 export default Pager;

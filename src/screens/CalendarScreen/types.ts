@@ -14,7 +14,7 @@ export interface PageProps {
   start: Day;
   mode: CalendarMode;
   context: CalendarContext;
-  /** The other two pages wait on either side; they take no focus or drop and carry no handles. */
+  /** The other two pages wait on either side. */
   isInView: boolean;
   /** False for a waiting page that only keeps its data ready. */
   isDrawn: boolean;

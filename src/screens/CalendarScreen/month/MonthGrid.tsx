@@ -5,13 +5,14 @@ import { splitAtStreaks } from '../../../calendar/streakRuns';
 import type { CalendarDay } from '../../../calendar/types';
 import { COMPACT_FONT_SCALE } from '../../../constants/theme';
 import DropZone from '../strip/DropZone';
+import StreakOutline from '../tile/StreakOutline';
 import { styles as tileStyles } from '../tile/styles';
 import type { PageProps } from '../types';
 import { useIsNarrow } from '../useIsNarrow';
 import DayCell from './DayCell';
 import { styles } from './styles';
 
-interface Props extends Pick<PageProps, 'mode' | 'context' | 'isInView'> {
+interface Props extends Pick<PageProps, 'mode' | 'context'> {
   days: CalendarDay[];
 }
 
@@ -21,7 +22,7 @@ const streaksIn = (cells: GridCell[]) =>
 const columns = (count: number) => `${(count * 100) / DAYS_IN_WEEK}%` as const;
 
 /** Cells are keyed by position, so another month reuses the views that are there. */
-const MonthGrid = ({ days, mode, context, isInView }: Props) => {
+const MonthGrid = ({ days, mode, context }: Props) => {
   const { weekStart } = context.format;
   const rows = useMemo(() => monthRows(days, weekStart), [days, weekStart]);
   const isNarrow = useIsNarrow();
@@ -31,23 +32,23 @@ const MonthGrid = ({ days, mode, context, isInView }: Props) => {
       {rows.map((cells, row) => (
         <DropZone
           key={row}
-          days={isInView ? cells.map((cell) => (typeof cell === 'number' ? null : cell.date)) : []}
+          days={cells.map((cell) => (typeof cell === 'number' ? null : cell.date))}
           style={styles.row}
         >
           {cells.map((cell, column) =>
             typeof cell === 'number' ? (
-              <View key={column} aria-hidden style={[tileStyles.tile, styles.cell]}>
+              <View key={column} aria-hidden style={styles.cell}>
                 <Text maxFontSizeMultiplier={COMPACT_FONT_SCALE} style={[tileStyles.date, styles.outsideDay]}>
                   {cell}
                 </Text>
               </View>
             ) : (
-              <DayCell key={column} day={cell} mode={mode} context={context} isInView={isInView} isNarrow={isNarrow} />
+              <DayCell key={column} day={cell} mode={mode} context={context} isNarrow={isNarrow} />
             ),
           )}
           {streaksIn(cells).map(({ start, items }) => (
             <View key={start} style={[styles.streakSpan, { left: columns(start), width: columns(items.length) }]}>
-              <View testID={isInView ? 'bad-streak' : undefined} style={tileStyles.streak} />
+              <StreakOutline />
             </View>
           ))}
         </DropZone>

@@ -1,23 +1,23 @@
 import { memo, useDeferredValue } from 'react';
 import { monthRange } from '../../../dates';
+import { InView } from '../inView';
 import type { PageProps } from '../types';
 import { useCalendarDays } from '../useCalendarDays';
 import MonthGrid from './MonthGrid';
 
 const MonthPage = ({ start, mode, context, isInView }: PageProps) => {
   const days = useCalendarDays(monthRange(start), mode);
-  // A waiting month is drawn when React has time, so that it never holds up the one in view.
-  const unhurriedDays = useDeferredValue(days);
-  const unhurriedContext = useDeferredValue(context);
-  const shownDays = isInView ? days : unhurriedDays;
-  return shownDays ? (
-    <MonthGrid
-      days={shownDays}
-      mode={mode}
-      context={isInView ? context : unhurriedContext}
-      isInView={isInView && shownDays[0].date === start}
-    />
-  ) : null;
+  // What cannot be seen is drawn when React has time, so that it never holds up the month in view.
+  const unhurried = { days: useDeferredValue(days), mode: useDeferredValue(mode), context: useDeferredValue(context) };
+  const shown = isInView ? { days, mode, context } : unhurried;
+
+  return (
+    shown.days && (
+      <InView value={isInView && shown.days[0].date === start}>
+        <MonthGrid days={shown.days} mode={shown.mode} context={shown.context} />
+      </InView>
+    )
+  );
 };
 
 export default memo(MonthPage);

@@ -1,16 +1,17 @@
 import { StyleSheet } from 'react-native';
 import { colors, layouts, spacing, typography } from '../../../constants/theme';
+import { SHORTEST_TILE } from '../tile/styles';
 
 /** The space on each side of a tile, which still counts as the tile when tapped. */
-export const CELL_MARGIN = 2;
+const CELL_MARGIN = 2;
 
 export const styles = StyleSheet.create({
   weekdays: { flexDirection: 'row', paddingHorizontal: 6, paddingVertical: 3 },
   weekday: { ...typography.caption, flex: 1, textAlign: 'center' },
   grid: { flexGrow: 1, paddingHorizontal: 6, paddingVertical: 1 },
-  row: { flexGrow: 1, flexBasis: 54 + 2 * CELL_MARGIN, flexDirection: 'row' },
-  cell: { flex: 1, margin: CELL_MARGIN },
-  outsideDay: { color: colors.faintText },
+  row: { flexGrow: 1, flexBasis: SHORTEST_TILE + 2 * CELL_MARGIN, flexDirection: 'row' },
+  cell: { flex: 1, padding: CELL_MARGIN },
+  outsideDay: { margin: 2, color: colors.faintText },
   streakSpan: { position: 'absolute', top: 0, bottom: 0, pointerEvents: 'none' },
   legend: {
     flexDirection: 'row',

@@ -1,6 +1,7 @@
-import { type FC, type PropsWithChildren, useEffect, useRef } from 'react';
+import { type FC, type PropsWithChildren, useContext, useEffect, useRef } from 'react';
 import { type StyleProp, View, type ViewStyle } from 'react-native';
 import type { Day } from '../../../dates';
+import { InView } from '../inView';
 import { useDrag } from './dragContext';
 
 interface Props extends PropsWithChildren {
@@ -11,15 +12,16 @@ interface Props extends PropsWithChildren {
 
 const DropZone: FC<Props> = ({ days, style, children }) => {
   const { zones } = useDrag();
+  const isInView = useContext(InView);
   const view = useRef<View>(null);
   useEffect(() => {
-    if (days.length > 0) {
+    if (isInView) {
       zones.set(view, days);
     }
     return () => {
       zones.delete(view);
     };
-  }, [zones, days]);
+  }, [zones, days, isInView]);
 
   return (
     <View ref={view} collapsable={false} style={style}>

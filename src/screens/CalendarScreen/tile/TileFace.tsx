@@ -2,6 +2,7 @@ import { memo } from 'react';
 import { Text } from 'react-native';
 import { Icon } from '../../../components';
 import { colors, COMPACT_FONT_SCALE } from '../../../constants/theme';
+import { dayOfMonth } from '../../../dates';
 import { styles, toneColors } from './styles';
 import type { Tile } from './tileOf';
 import WorkoutMark from './WorkoutMark';
@@ -15,9 +16,8 @@ interface Props {
 const hoursSize = (text: string, isNarrow?: boolean): number =>
   isNarrow ? Math.min(13.5, 63 / Math.min(text.length, 6)) : Math.min(15, 78 / text.length);
 
-/** What is drawn on a day's tile. The view around it gives the colour. */
 const TileFace = ({ tile, isNarrow }: Props) => {
-  const { number, tone, isToday, duration, workout } = tile;
+  const { date, tone, isToday, duration, workout } = tile;
   const color = toneColors[tone].text;
   return (
     <>
@@ -25,7 +25,7 @@ const TileFace = ({ tile, isNarrow }: Props) => {
         maxFontSizeMultiplier={COMPACT_FONT_SCALE}
         style={[styles.date, isToday ? styles.today : { color }, isToday && tone === 'trained' && styles.todayOnAccent]}
       >
-        {number}
+        {dayOfMonth(date)}
       </Text>
       {workout && <WorkoutMark {...workout} color={tone === 'plain' ? undefined : color} style={styles.cornerMark} />}
       {duration && (

@@ -8,10 +8,15 @@ export const toneColors: Record<TileTone, { fill: string; text: string }> = {
   plain: { fill: colors.card, text: colors.text },
 };
 
+export const toneFills = StyleSheet.create(
+  Object.fromEntries(Object.entries(toneColors).map(([tone, { fill }]) => [tone, { backgroundColor: fill }])),
+);
+
+export const SHORTEST_TILE = 54;
 const MARK = 20;
 
 export const styles = StyleSheet.create({
-  tile: { justifyContent: 'space-between', minHeight: 54, padding: 2, borderRadius: radii.tile },
+  tile: { justifyContent: 'space-between', minHeight: SHORTEST_TILE, padding: 2, borderRadius: radii.tile },
   date: { alignSelf: 'flex-start', minWidth: 18, paddingVertical: 2, fontSize: 12, textAlign: 'center' },
   today: {
     borderRadius: 9,

@@ -1,7 +1,7 @@
 import type { DayContext } from '../../../calendar/describeDay';
 import type { CalendarDay, CalendarMode } from '../../../calendar/types';
 import type { IconName } from '../../../components';
-import { dayOfMonth } from '../../../dates';
+import type { Day } from '../../../dates';
 import { type Band, bandOf, hasRatingStep } from '../../../sleep/bands';
 import { activityIcon } from '../../../workouts/naming';
 import { stateOf, sumTraining } from '../../../workouts/rules';
@@ -11,7 +11,7 @@ export type TileTone = Band | 'trained' | 'plain';
 
 /** What a day's tile shows. */
 export interface Tile {
-  number: number;
+  date: Day;
   tone: TileTone;
   isToday: boolean;
   /** "7 h" and "30 min": the night, or in Workouts mode the time trained. */
@@ -26,7 +26,7 @@ export function tileOf({ date, night, workouts }: CalendarDay, mode: CalendarMod
   const minutes = night?.durationMin ?? (mode === 'workouts' ? sumTraining(workouts).minutes : 0);
   const shown = workouts.find((workout) => workout.status === 'done') ?? workouts.at(0);
   return {
-    number: dayOfMonth(date),
+    date,
     tone: night ? bandOf(night) : minutes > 0 ? 'trained' : 'plain',
     isToday: date === today,
     duration: minutes > 0 ? format.durationParts(minutes) : null,

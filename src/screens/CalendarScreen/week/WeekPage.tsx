@@ -4,7 +4,8 @@ import { axisFor, axisTimes } from '../../../calendar/nightAxis';
 import { splitAtStreaks } from '../../../calendar/streakRuns';
 import { COMPACT_FONT_SCALE } from '../../../constants/theme';
 import { weekRange } from '../../../dates';
-import { styles as tileStyles } from '../tile/styles';
+import { InView } from '../inView';
+import StreakOutline from '../tile/StreakOutline';
 import type { PageProps } from '../types';
 import { useCalendarDays } from '../useCalendarDays';
 import { styles } from './styles';
@@ -30,21 +31,16 @@ const WeekPage = ({ start, mode, context, isInView, isDrawn }: PageProps) => {
             </Text>
           ))}
       </View>
-      {splitAtStreaks(days, (day) => day.isInBadStreak).map(({ items, isStreak }, run) => (
-        <View key={run}>
-          {items.map((day, place) => (
-            <WeekRow
-              key={place}
-              day={day}
-              axis={axis}
-              mode={mode}
-              context={context}
-              isInView={isInView && days[0].date === start}
-            />
-          ))}
-          {isStreak && <View style={tileStyles.streak} />}
-        </View>
-      ))}
+      <InView value={isInView && days[0].date === start}>
+        {splitAtStreaks(days, (day) => day.isInBadStreak).map(({ items, isStreak }, run) => (
+          <View key={run}>
+            {items.map((day, place) => (
+              <WeekRow key={place} day={day} axis={axis} mode={mode} context={context} />
+            ))}
+            {isStreak && <StreakOutline />}
+          </View>
+        ))}
+      </InView>
     </View>
   );
 };

@@ -11,35 +11,32 @@ import { describeEffort } from '../../../workouts/describe';
 import { activityIcon, workoutTitle } from '../../../workouts/naming';
 import { stateOf } from '../../../workouts/rules';
 import DropZone from '../strip/DropZone';
-import { styles as tileStyles, toneColors } from '../tile/styles';
-import TileFace from '../tile/TileFace';
+import DayTile from '../tile/DayTile';
+import { toneFills } from '../tile/styles';
 import { tileOf } from '../tile/tileOf';
 import WorkoutMark from '../tile/WorkoutMark';
 import type { PageProps } from '../types';
 import { styles } from './styles';
 
-interface Props extends Pick<PageProps, 'mode' | 'context' | 'isInView'> {
+interface Props extends Pick<PageProps, 'mode' | 'context'> {
   day: CalendarDay;
   axis: NightSpan;
 }
 
-const WeekRow: FC<Props> = ({ day, axis, mode, context, isInView }) => {
+const WeekRow: FC<Props> = ({ day, axis, mode, context }) => {
   const { date, night, workouts } = day;
   const { t, format, today, catalog } = context;
   const tile = tileOf(day, mode, context);
-  const fill = { backgroundColor: toneColors[tile.tone].fill };
 
   return (
-    <DropZone days={isInView ? [date] : []} style={styles.day}>
+    <DropZone days={[date]} style={styles.day}>
       <Tappable
         aria-label={describeDay(day, context)}
         onPress={() => context.openDay(date)}
         onLongPress={() => context.addTo(date)}
         style={styles.row}
       >
-        <View testID={isInView ? `day-${date}` : undefined} style={[tileStyles.tile, styles.tile, fill]}>
-          <TileFace tile={{ ...tile, workout: null }} />
-        </View>
+        <DayTile tile={{ ...tile, workout: null }} style={styles.tile} />
         <View style={styles.entries}>
           <View style={styles.firstLine}>
             <Text style={styles.weekday}>{format.heading(date, 'weekday')}</Text>
@@ -47,7 +44,7 @@ const WeekRow: FC<Props> = ({ day, axis, mode, context, isInView }) => {
           </View>
           {night && (
             <View style={styles.track}>
-              <View style={[styles.bar, fill, barOn(axis, night)]} />
+              <View style={[styles.bar, toneFills[tile.tone], barOn(axis, night)]} />
             </View>
           )}
           {workouts.map((workout) => (
