@@ -44,7 +44,7 @@ test('the answers decide the unit and the order of dates, and a failed write can
   await app.tab('Miles').click();
   await expect(app.text('8.05 km')).toBeVisible();
   await app.phone.getByRole('radio', { name: 'Month first' }).click();
-  await expect(app.text('2 May – 3 May 2026')).toBeVisible();
+  await expect(app.text('2–3 May 2026')).toBeVisible();
 
   await app.query("CREATE TRIGGER Full BEFORE INSERT ON Workout BEGIN SELECT RAISE(ABORT, 'full'); END");
   await app.confirm();

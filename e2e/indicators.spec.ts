@@ -31,7 +31,7 @@ test('an indicator is created, filled, renamed and deleted', async ({ app }) => 
   await app.pick('Date', '2027-03-01');
   await app.save();
   await expect(chart(app)).toHaveAccessibleName(
-    'Line chart of Balance, 1 Mar – 23 Mar 2027. From 0 kcal to -2.5 kcal; lowest -2.5 kcal, highest 0 kcal.',
+    'Line chart of Balance, 1–23 Mar 2027. From 0 kcal to -2.5 kcal; lowest -2.5 kcal, highest 0 kcal.',
   );
 
   await startingWith(app, '0 kcal').click();

@@ -1,16 +1,17 @@
 import { type FC, useMemo, useRef, useState } from 'react';
 import { ScrollView, View } from 'react-native';
+import { readLogged } from '../../calendar/storage';
 import { CALENDAR_VIEWS, type CalendarMode } from '../../calendar/types';
 import { AddButton, PeriodHeader, Screen, SegmentedControl } from '../../components';
 import { layouts } from '../../constants/theme';
 import type { Day } from '../../dates';
-import { useCatalog, useLocale, useToday } from '../../hooks';
+import { useCatalog, useLocale, useStoredData, useToday } from '../../hooks';
 import type { TabProps } from '../../navigation/types';
+import BackupNote from './BackupNote';
 import WeekStrip from './day/WeekStrip';
 import LoggingHint from './LoggingHint';
 import ModeToggle from './ModeToggle';
 import PeriodView from './PeriodView';
-import Prompt from './Prompt';
 import QuickAddSheet from './QuickAddSheet';
 import DragLayer from './strip/DragLayer';
 import TemplateStrip from './strip/TemplateStrip';
@@ -18,11 +19,16 @@ import { styles } from './styles';
 import TodaySteps from './TodaySteps';
 import type { CalendarContext } from './types';
 import { useCalendarPosition } from './useCalendarPosition';
+import { useUsualNightOffer } from './useUsualNightOffer';
+import UsualNightCard from './UsualNightCard';
 
 const CalendarScreen: FC<TabProps<'Calendar'>> = ({ route }) => {
   const { t, format } = useLocale();
   const today = useToday();
   const catalog = useCatalog();
+  // Read before the days are, so that the grid is not drawn and then pushed up.
+  const logged = useStoredData(['logged', today], (sql) => readLogged(sql, today));
+  const usualTimes = useUsualNightOffer();
   const { view, day, showView, showDay, openDay } = useCalendarPosition(route.params);
   const [mode, setMode] = useState<CalendarMode>('combined');
   const [addingTo, setAddingTo] = useState<Day | null>(null);
@@ -49,10 +55,12 @@ const CalendarScreen: FC<TabProps<'Calendar'>> = ({ route }) => {
             {view === 'day' && <WeekStrip day={day} context={context} />}
             <ScrollView key={view} contentContainerStyle={styles.period}>
               <PeriodView view={view} day={day} mode={mode} context={context} onChange={showDay} />
-              {view !== 'day' && <LoggingHint />}
+              {view !== 'day' && logged && <LoggingHint logged={logged} />}
             </ScrollView>
           </View>
-          {focusDay === today && <Prompt />}
+          {focusDay === today && (
+            <View style={styles.prompt}>{usualTimes ? <UsualNightCard times={usualTimes} /> : <BackupNote />}</View>
+          )}
           <View style={styles.dock}>
             <TemplateStrip catalog={context.catalog} />
             <AddButton label={t('common.add')} onPress={() => setAddingTo(focusDay)} />

@@ -1,18 +1,21 @@
 import { memo } from 'react';
 import { Text, View } from 'react-native';
-import { readLogged } from '../../calendar/storage';
+import type { Logged } from '../../calendar/storage';
 import { Button } from '../../components';
-import { useImportHistory, useLocale, useRestoreBackup, useStoredData, useToday } from '../../hooks';
+import { useImportHistory, useLocale, useRestoreBackup } from '../../hooks';
 import { styles } from './styles';
 
+interface Props {
+  /** Today's. */
+  logged: Logged;
+}
+
 /** Says how to log while today is empty, and offers a new install the ways to bring a history in. */
-const LoggingHint = () => {
+const LoggingHint = ({ logged }: Props) => {
   const { t } = useLocale();
-  const today = useToday();
   const restoreBackup = useRestoreBackup();
   const importHistory = useImportHistory();
-  const logged = useStoredData(['logged', today], (sql) => readLogged(sql, today));
-  if (!logged || logged.night || logged.workout) {
+  if (logged.night || logged.workout) {
     return null;
   }
   return (

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { FC } from 'react';
+import { memo } from 'react';
 import { Text, View } from 'react-native';
 import { Button, IconButton } from '../../components';
 import { colors, typography } from '../../constants/theme';
@@ -14,7 +14,7 @@ interface Props {
   times: SleepTimes;
 }
 
-const UsualNightCard: FC<Props> = ({ times }) => {
+const UsualNightCard = ({ times }: Props) => {
   const navigation = useNavigation();
   const core = useCore();
   const { t, format } = useLocale();
@@ -48,4 +48,4 @@ const UsualNightCard: FC<Props> = ({ times }) => {
   );
 };
 
-export default UsualNightCard;
+export default memo(UsualNightCard);
