@@ -106,3 +106,13 @@ test('a six-week month fits without scrolling', async ({ app }) => {
   await expect(app.handle('day-2027-05-31')).toBeInViewport({ ratio: 1 });
   await expect(app.button('Restore a backup')).toBeInViewport({ ratio: 0.9 });
 });
+
+test('with reduced motion, a swipe lands at once and a sheet still opens', async ({ app, page }) => {
+  await page.emulateMedia({ reducedMotion: 'reduce' });
+  await app.open();
+  await app.dragBy(app.handle('day-2027-03-09'), 140, 0);
+  await page.evaluate(() => new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(resolve))));
+  expect((await app.handle('day-2027-02-01').boundingBox()).x).toBeCloseTo(8);
+  await app.button('Add').click();
+  await expect(app.sheet.getByRole('button', { name: 'Sleep' })).toBeInViewport({ ratio: 1 });
+});

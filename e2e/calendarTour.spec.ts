@@ -10,7 +10,7 @@ tour('an empty calendar', async (app) => {
   await app.inspect('month-empty');
   await app.button(t('periods.backToToday')).click();
   await app.tab(t('periods.week')).click();
-  await app.text(t('calendar.averageNight')).waitFor();
+  await app.text(t('reports.figures.averageNightMin')).waitFor();
   await app.inspect('week-empty');
   await app.tab(t('periods.day')).click();
   await app.text(t('calendar.emptyDay')).waitFor();

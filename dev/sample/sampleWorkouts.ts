@@ -17,7 +17,7 @@ export const SAMPLE_TEMPLATES = (
     ({ id, name, activityTypeId, defaultTime, durationMin, distanceKm, order }) satisfies Template,
 );
 
-export type SampleTemplate = (typeof SAMPLE_TEMPLATES)[number];
+type SampleTemplate = (typeof SAMPLE_TEMPLATES)[number];
 
 const [run, push, mobility, ride, pool] = SAMPLE_TEMPLATES;
 

@@ -23,7 +23,7 @@ export async function readLikeliestTypeId(sql: Sql, today: Day): Promise<string>
   return latest ?? (await activityTypeTable.select(sql, "ORDER BY archived, id <> 'running', rowid LIMIT 1"))[0].id;
 }
 
-export interface TypeUses {
+interface TypeUses {
   workouts: number;
   templates: number;
 }

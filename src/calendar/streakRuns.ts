@@ -1,4 +1,4 @@
-export interface Run<Item> {
+interface Run<Item> {
   /** The place of its first item. */
   start: number;
   items: Item[];

@@ -31,7 +31,6 @@ export { default as ReminderSwitchRow } from './rows/ReminderSwitchRow';
 export { default as Row } from './rows/Row';
 export { default as RowGroup } from './rows/RowGroup';
 export { default as SwitchRow } from './rows/SwitchRow';
-export { default as SearchField } from './SearchField';
 export { default as SegmentedControl } from './SegmentedControl';
 export { default as PickerSheet } from './sheets/PickerSheet';
 export { default as Sheet } from './sheets/Sheet';

@@ -59,7 +59,7 @@ export const PRESSED_OPACITY = 0.6;
 export const FLOATING_SHADOW = '0 6px 20px rgba(0, 0, 0, 0.6)';
 
 /** Content keeps a phone's proportions on a tablet. */
-export const MAX_CONTENT_WIDTH = 720;
+const MAX_CONTENT_WIDTH = 720;
 
 /** How far system text size may enlarge text in parts of a fixed size: tiles, tabs, chart labels. */
 export const COMPACT_FONT_SCALE = 1.2;

@@ -8,6 +8,7 @@ export * from './useDeleteWorkout';
 export * from './useDescribeMoment';
 export * from './useEditor';
 export * from './useExportBackup';
+export * from './useFirst';
 export * from './useImportHistory';
 export * from './useIndicators';
 export * from './useMeasuredWidth';

@@ -2,7 +2,7 @@ import { useCallback, useRef } from 'react';
 import { showToast } from '../overlays';
 import { useCore } from './useCore';
 
-export type Attempt = (change: () => Promise<unknown>) => Promise<void>;
+type Attempt = (change: () => Promise<unknown>) => Promise<void>;
 
 /** Runs a change made outside a form. A failure is shown, and a second tap while it runs is ignored. */
 export function useAttempt(): Attempt {

@@ -24,7 +24,7 @@ export interface EditorActions {
   hasFailed: boolean;
 }
 
-export interface Editor<Fields extends FieldValues, Draft> extends EditorActions {
+interface Editor<Fields extends FieldValues, Draft> extends EditorActions {
   form: UseFormReturn<Fields, unknown, Draft>;
 }
 

@@ -15,7 +15,14 @@ const Dialog: FC<Props> = ({ question: { title, message, choices, cancelLabel },
   const cancel = (): void => onAnswer(null);
   useModalLayer(cancel);
   return (
-    <View role="alertdialog" aria-modal aria-label={title} onAccessibilityEscape={cancel} style={styles.layer}>
+    <View
+      role="alertdialog"
+      aria-modal
+      accessibilityViewIsModal
+      aria-label={title}
+      onAccessibilityEscape={cancel}
+      style={styles.layer}
+    >
       <ScrollView style={styles.card} contentContainerStyle={styles.content}>
         <Text role="heading" style={typography.title}>
           {title}

@@ -12,7 +12,7 @@ interface SaveOptions {
   mayReplace?: boolean;
 }
 
-export type SaveOutcome = { saved: SleepEntry } | { inTheWay: SleepEntry };
+type SaveOutcome = { saved: SleepEntry } | { inTheWay: SleepEntry };
 
 export const saveNight = (core: Core, draft: NightDraft, { id, mayReplace }: SaveOptions = {}): Promise<SaveOutcome> =>
   core.database.write(async (sql) => {

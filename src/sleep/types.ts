@@ -3,11 +3,11 @@ import { dayOf, minutesBetween } from '../dates';
 import { dateTimeField, dayField, idField, noteField, timeField } from '../validation/fields';
 import { problem } from '../validation/problems';
 
-export const MAX_NIGHT_HOURS = 20;
+const MAX_NIGHT_HOURS = 20;
 export const RATINGS = [1, 2, 3, 4, 5] as const;
 export const MAX_RATING = RATINGS.length;
 
-export const nightDurationField = z
+const nightDurationField = z
   .int(problem('notANumber'))
   .min(1, problem('nightEmpty'))
   .max(MAX_NIGHT_HOURS * 60, problem('nightTooLong', MAX_NIGHT_HOURS));

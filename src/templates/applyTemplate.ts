@@ -23,7 +23,7 @@ export const workoutFromTemplate = (core: Core, template: Template, date: Day, s
     wantsReminder: true,
   });
 
-export interface Applied {
+interface Applied {
   outcome: 'logged' | 'planned' | 'completed' | 'alreadyPlanned';
   workout: Workout;
   undo?: Undo;

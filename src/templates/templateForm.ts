@@ -6,7 +6,7 @@ import type { Effort, WorkoutDraft } from '../workouts/types';
 import { STARTER_EFFORT } from '../workouts/workoutForm';
 import { type TemplateDraft, templateSchema } from './types';
 
-export type TemplateFields = Omit<TemplateDraft, keyof Effort> & EffortTexts;
+type TemplateFields = Omit<TemplateDraft, keyof Effort> & EffortTexts;
 
 /** A new template starts with a time, so that a plan made from it gets a reminder. */
 const STARTER_TIME = '07:00';

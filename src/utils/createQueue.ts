@@ -1,4 +1,4 @@
-export type Queue = <Result>(job: () => Promise<Result>) => Promise<Result>;
+type Queue = <Result>(job: () => Promise<Result>) => Promise<Result>;
 
 /** Runs jobs one at a time, in order. A failed job does not stop the next. */
 export function createQueue(): Queue {

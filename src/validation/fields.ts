@@ -2,8 +2,8 @@ import * as z from 'zod';
 import { isWithin, SUPPORTED_DAYS, yearOf } from '../dates';
 import { problem } from './problems';
 
-export const MAX_NAME_LENGTH = 40;
-export const MAX_NOTE_LENGTH = 10_000;
+const MAX_NAME_LENGTH = 40;
+const MAX_NOTE_LENGTH = 10_000;
 
 // SQLite cuts text at a NUL and cannot keep half of a surrogate pair.
 // eslint-disable-next-line no-control-regex

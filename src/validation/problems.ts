@@ -1,7 +1,7 @@
 import type { Format } from '../i18n/createFormat';
 import { type Translate, TRANSLATIONS } from '../i18n/translations';
 
-export type ProblemName = keyof typeof TRANSLATIONS.en.problems;
+type ProblemName = keyof typeof TRANSLATIONS.en.problems;
 
 /** A schema's message: the name of a translation and the numbers it shows, as `{{first}}` and `{{second}}`. */
 export const problem = (name: ProblemName, ...numbers: number[]): string => [name, ...numbers].join('|');

@@ -8,7 +8,7 @@ export interface DatedValue {
   value: number;
 }
 
-export interface ValueAxis {
+interface ValueAxis {
   /** Evenly spaced round numbers, lowest first. */
   ticks: number[];
   yOf: (value: number) => number;

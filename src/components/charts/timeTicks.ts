@@ -2,7 +2,7 @@ import { daysInYear } from 'date-fns/constants';
 import { type Day, type DayRange, daysBetween, periodRange, type PeriodUnit, shiftPeriod, yearOf } from '../../dates';
 import type { DayStyle, Format } from '../../i18n/createFormat';
 
-export interface TimeTick {
+interface TimeTick {
   day: Day;
   label: string;
 }

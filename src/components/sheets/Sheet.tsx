@@ -22,7 +22,14 @@ const Sheet: FC<Props> = ({ title, onClose, children }) => {
   useModalLayer(onClose);
   return (
     <Portal>
-      <View role="dialog" aria-modal aria-label={title} onAccessibilityEscape={onClose} style={styles.layer}>
+      <View
+        role="dialog"
+        aria-modal
+        accessibilityViewIsModal
+        aria-label={title}
+        onAccessibilityEscape={onClose}
+        style={styles.layer}
+      >
         <BottomSheet
           accessible={false}
           accessibilityRole={null}

@@ -9,7 +9,7 @@ import { attemptRows, type Numbered } from './planning';
 const LONGEST_BREAK_MS = 60 * millisecondsInMinute;
 const NAP = { underMin: 180, from: '09:00', before: '20:00' };
 
-export interface Night {
+interface Night {
   entry: SleepEntry;
   rows: number[];
 }

@@ -5,7 +5,7 @@ import { activityName } from '../../activities/activityName';
 import { ICON_CHOICES } from '../../activities/icons';
 import { typeFormSchema } from '../../activities/typeForm';
 import { FormScreen, TextField } from '../../components';
-import { useCore, useEditor, useLocale } from '../../hooks';
+import { useCore, useEditor, useFirst, useLocale } from '../../hooks';
 import type { StackProps } from '../../navigation/types';
 import type { Catalog } from '../../workouts/naming';
 import IconPicker from './IconPicker';
@@ -20,7 +20,7 @@ const ActivityTypeForm: FC<Props> = ({ navigation, route, types }) => {
   const core = useCore();
   const { t } = useLocale();
   const deleteType = useDeleteActivityType();
-  const stored = id === undefined ? undefined : types.get(id);
+  const stored = useFirst(id === undefined ? undefined : types.get(id));
   const savedId = useRef<string>(undefined);
   const takenNames = Array.from(types.values(), (type) => activityName(type, t)).filter(
     (taken) => taken !== stored?.name,

@@ -19,6 +19,7 @@ import { styles } from './styles';
 import TodaySteps from './TodaySteps';
 import type { CalendarContext } from './types';
 import { useCalendarPosition } from './useCalendarPosition';
+import { useRoom } from './useRoom';
 import { useUsualNightOffer } from './useUsualNightOffer';
 import UsualNightCard from './UsualNightCard';
 
@@ -32,11 +33,12 @@ const CalendarScreen: FC<TabProps<'Calendar'>> = ({ route }) => {
   const { view, day, showView, showDay, openDay } = useCalendarPosition(route.params);
   const [mode, setMode] = useState<CalendarMode>('combined');
   const [addingTo, setAddingTo] = useState<Day | null>(null);
+  const [room, onLayout] = useRoom();
   const viewport = useRef<View>(null);
 
   const context = useMemo<CalendarContext | undefined>(
-    () => catalog && { t, format, today, catalog, openDay, addTo: setAddingTo },
-    [t, format, today, catalog, openDay],
+    () => catalog && { t, format, today, catalog, room, openDay, addTo: setAddingTo },
+    [t, format, today, catalog, room, openDay],
   );
   const views = useMemo(() => CALENDAR_VIEWS.map((value) => ({ value, label: t(`periods.${value}`) })), [t]);
   // In Month and Week, the + button and the prompts are about today.
@@ -45,7 +47,7 @@ const CalendarScreen: FC<TabProps<'Calendar'>> = ({ route }) => {
   return (
     <Screen isTab>
       <PeriodHeader unit={view} day={day} onChange={showDay} subtitle={focusDay === today && <TodaySteps />} />
-      <View style={styles.switches}>
+      <View onLayout={onLayout} style={styles.switches}>
         <SegmentedControl label={t('calendar.view')} options={views} value={view} onChange={showView} />
         {view !== 'day' && <ModeToggle mode={mode} onChange={setMode} />}
       </View>

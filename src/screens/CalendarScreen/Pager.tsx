@@ -10,7 +10,7 @@ interface Props {
   pages: [string, string, string];
   renderPage: (page: string, isSwiping: boolean) => ReactNode;
   onSwipe: (step: number) => void;
-  tallestRatio?: number;
+  maxHeight?: number;
 }
 
 /** For screen readers and keyboards alike. */
@@ -29,38 +29,34 @@ function useSlots(pages: string[]): string[] {
   return refilled;
 }
 
-const Pager: FC<Props> = ({ pages, renderPage, onSwipe, tallestRatio }) => {
+const Pager: FC<Props> = ({ pages, renderPage, onSwipe, maxHeight }) => {
   const [width, onLayout] = useMeasuredWidth();
-  const { gesture, trackStyle, restingPlace, isSwiping } = useSwipe(width, onSwipe);
+  const { gesture, slideStyle, restingPlace, isSwiping } = useSwipe(width, onSwipe);
   const slots = useSlots(pages);
-  const maxHeight = tallestRatio && width > 0 ? width * tallestRatio : undefined;
 
   return (
     <GestureDetector gesture={gesture} touchAction="pan-y">
       <View onLayout={onLayout} collapsable={false} style={[styles.window, { maxHeight }]}>
-        <Animated.View style={[styles.track, trackStyle]}>
-          {slots.map((page, slot) => {
-            const offset = pages.indexOf(page) - 1;
-            return (
-              <View
-                key={slot}
-                {...(offset !== 0 && OUT_OF_REACH)}
-                style={[styles.page, { transform: [{ translateX: `${(restingPlace + offset) * 100}%` }] }]}
-              >
-                {renderPage(page, isSwiping)}
-              </View>
-            );
-          })}
-        </Animated.View>
+        {slots.map((page, slot) => {
+          const offset = pages.indexOf(page) - 1;
+          return (
+            <Animated.View
+              key={slot}
+              {...(offset !== 0 && OUT_OF_REACH)}
+              style={[styles.page, { left: `${(restingPlace + offset) * 100}%` }, slideStyle]}
+            >
+              {renderPage(page, isSwiping)}
+            </Animated.View>
+          );
+        })}
       </View>
     </GestureDetector>
   );
 };
 
 const styles = StyleSheet.create({
-  window: { flexGrow: 1, overflow: 'hidden' },
-  track: { flexGrow: 1, flexDirection: 'row' },
-  // All three are laid out in one place and moved apart, so that turning a page needs no layout.
+  window: { flexGrow: 1, flexDirection: 'row', overflow: 'hidden' },
+  // All three share one place. Each slides by itself, since Android can miss a touch outside a view's parent.
   page: { width: '100%', marginRight: '-100%' },
 });
 

@@ -6,7 +6,7 @@ import Legend from './month/Legend';
 import MonthPage from './month/MonthPage';
 import WeekdayNames from './month/WeekdayNames';
 import Pager from './Pager';
-import type { CalendarContext } from './types';
+import type { CalendarContext, Room } from './types';
 import WeekPage from './week/WeekPage';
 
 interface Props {
@@ -19,8 +19,8 @@ interface Props {
 
 const PAGES = { month: MonthPage, week: WeekPage, day: DayPage };
 
-/** Beyond this height for its width, a month's tiles would look stretched. */
-const TALLEST_MONTH = 1.15;
+/** Beyond this height, a month's tiles would look stretched. */
+const TALLEST_MONTH: Record<Room, number> = { narrow: 440, regular: 470, wide: 680 };
 
 /** The period in view, with the one before and the one after ready to be swiped in. */
 const PeriodView: FC<Props> = ({ view, day, mode, context, onChange }) => {
@@ -31,7 +31,7 @@ const PeriodView: FC<Props> = ({ view, day, mode, context, onChange }) => {
       {view === 'month' && <WeekdayNames />}
       <Pager
         pages={[shiftPeriod(view, from, -1), from, shiftPeriod(view, from, 1)]}
-        tallestRatio={view === 'month' ? TALLEST_MONTH : undefined}
+        maxHeight={view === 'month' ? TALLEST_MONTH[context.room] : undefined}
         onSwipe={(step) => onChange(shiftPeriod(view, day, step))}
         renderPage={(start, isSwiping) => (
           <Page

@@ -2,8 +2,11 @@ import type { DayContext } from '../../calendar/describeDay';
 import type { CalendarMode } from '../../calendar/types';
 import type { Day } from '../../dates';
 
+export type Room = 'narrow' | 'regular' | 'wide';
+
 /** One object that changes rarely, so that a cell redraws only when its own day does. */
 export interface CalendarContext extends DayContext {
+  room: Room;
   openDay(day: Day): void;
   /** Opens quick add. */
   addTo(day: Day): void;

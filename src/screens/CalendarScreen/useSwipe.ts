@@ -11,10 +11,10 @@ const SPRING = { duration: 260, dampingRatio: 1, overshootClamping: true };
 
 interface Swipe {
   gesture: PanGesture;
-  trackStyle: ReturnType<typeof useAnimatedStyle>;
+  slideStyle: ReturnType<typeof useAnimatedStyle>;
   /**
-   * How many pages along the track the page in view lies. Only a swipe changes it, so the track never has to jump
-   * back in the same frame as React swaps the pages.
+   * How many widths along the page in view lies. Only a swipe changes it, so the slide never has to jump back in the
+   * same frame as React swaps the pages.
    */
   restingPlace: number;
   isSwiping: boolean;
@@ -53,7 +53,7 @@ export function useSwipe(pageWidth: number, onSwipe: (step: number) => void): Sw
       });
   }, [pageWidth, place, target]);
 
-  const trackStyle = useAnimatedStyle(() => ({ transform: [{ translateX: -place.get() * pageWidth }] }));
+  const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateX: -place.get() * pageWidth }] }));
 
-  return { gesture, trackStyle, restingPlace, isSwiping };
+  return { gesture, slideStyle, restingPlace, isSwiping };
 }

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { type FC, useRef, useState } from 'react';
+import { type FC, useRef } from 'react';
 import { Text } from 'react-native';
 import { FormScreen, TextField } from '../../components';
 import { typography } from '../../constants/theme';
-import { useAskToDelete, useCore, useEditor, useLocale } from '../../hooks';
+import { useAskToDelete, useCore, useEditor, useFirst, useLocale } from '../../hooks';
 import { deleteIndicator, saveIndicator } from '../../indicators/actions';
 import { indicatorFormSchema } from '../../indicators/forms';
 import { countValues } from '../../indicators/storage';
@@ -19,8 +19,7 @@ const IndicatorForm: FC<Props> = ({ stored }) => {
   const core = useCore();
   const { t } = useLocale();
   const askToDelete = useAskToDelete();
-  // Kept, so that the form does not change while it slides away after Delete.
-  const [opened] = useState(stored);
+  const opened = useFirst(stored);
   const isDeleted = useRef(false);
   const editor = useEditor({
     schema: indicatorFormSchema,

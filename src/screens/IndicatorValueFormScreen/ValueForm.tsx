@@ -1,9 +1,9 @@
-import { type FC, useState } from 'react';
+import type { FC } from 'react';
 import { useController } from 'react-hook-form';
 import { Text, View } from 'react-native';
 import { FormScreen, IconButton, TextField, WhenField } from '../../components';
 import { colors, typography } from '../../constants/theme';
-import { useCore, useDeleteReading, useEditor, useLocale, useToday } from '../../hooks';
+import { useCore, useDeleteReading, useEditor, useFirst, useLocale, useToday } from '../../hooks';
 import { saveIndicatorValue } from '../../indicators/actions';
 import { switchSign, type ValueFields, valueFormSchema } from '../../indicators/forms';
 import { showValue } from '../../indicators/showValue';
@@ -26,8 +26,7 @@ const ValueForm: FC<Props> = ({ overviews, stored, initial, isIndicatorFixed }) 
   const { t, format } = useLocale();
   const today = useToday();
   const deleteReading = useDeleteReading();
-  // Kept, so that the form does not change while it slides away after Delete.
-  const [opened] = useState(stored);
+  const opened = useFirst(stored);
   const editor = useEditor({
     schema: valueFormSchema(format.decimalMark),
     initial,

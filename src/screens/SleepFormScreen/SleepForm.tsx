@@ -1,8 +1,8 @@
-import { type FC, useState } from 'react';
+import type { FC } from 'react';
 import { Controller } from 'react-hook-form';
 import { FieldPair, FormScreen, TextField, WhenField } from '../../components';
 import type { Day } from '../../dates';
-import { useCore, useDeleteNight, useEditor, useLocale, useToday } from '../../hooks';
+import { useCore, useDeleteNight, useEditor, useFirst, useLocale, useToday } from '../../hooks';
 import { timesOf } from '../../sleep/buildNight';
 import { lastLoggableNight, nightFormSchema } from '../../sleep/nightForm';
 import type { SleepEntry, SleepTimes } from '../../sleep/types';
@@ -18,7 +18,7 @@ interface Props {
 
 const SleepForm: FC<Props> = ({ nightDate, usualTimes, ...props }) => {
   // A night logged for this date while the form is open must be asked about, not silently edited.
-  const [edited] = useState(props.edited);
+  const edited = useFirst(props.edited);
   const { readClock } = useCore().services;
   const { t } = useLocale();
   const today = useToday();

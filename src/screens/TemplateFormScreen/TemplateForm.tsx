@@ -1,7 +1,8 @@
 import { type FC, useState } from 'react';
 import { Text } from 'react-native';
 import { ActivityField, EffortFields, FormScreen, TextField, WhenField } from '../../components';
-import { useCore, useDeleteTemplate, useEditor, useLocale } from '../../hooks';
+import { useCore, useDeleteTemplate, useEditor, useFirst, useLocale } from '../../hooks';
+import { showToast } from '../../overlays';
 import { saveTemplate } from '../../templates/actions';
 import { templateForm } from '../../templates/templateForm';
 import type { Template, TemplateDraft } from '../../templates/types';
@@ -14,7 +15,8 @@ interface Props {
   catalog: Catalog;
 }
 
-const TemplateForm: FC<Props> = ({ stored, draft, catalog }) => {
+const TemplateForm: FC<Props> = ({ catalog, ...opened }) => {
+  const { stored, draft } = useFirst(opened);
   const core = useCore();
   const { t, format } = useLocale();
   const deleteTemplate = useDeleteTemplate();
@@ -24,6 +26,9 @@ const TemplateForm: FC<Props> = ({ stored, draft, catalog }) => {
     async save(edited) {
       await saveTemplate(core, edited, stored?.id);
       core.services.analytics.track('template-saved');
+      if (!stored) {
+        showToast({ message: t('templates.added', { name: edited.name }) });
+      }
     },
   });
   const { control } = editor.form;

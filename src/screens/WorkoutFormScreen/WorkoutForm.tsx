@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { type FC, useState } from 'react';
 import { ActivityField, Button, EffortFields, FormScreen, TextField, WhenField } from '../../components';
-import { useCore, useDeleteWorkout, useEditor, useLocale } from '../../hooks';
+import { useCore, useDeleteWorkout, useEditor, useFirst, useLocale } from '../../hooks';
 import { templateDraftOf } from '../../templates/templateForm';
 import { saveWorkout } from '../../workouts/actions';
 import { type Catalog, workoutTitle } from '../../workouts/naming';
@@ -17,7 +17,8 @@ interface Props {
   catalog: Catalog;
 }
 
-const WorkoutForm: FC<Props> = ({ stored, draft, lastTime, catalog }) => {
+const WorkoutForm: FC<Props> = ({ catalog, ...opened }) => {
+  const { stored, draft, lastTime } = useFirst(opened);
   const navigation = useNavigation();
   const core = useCore();
   const { t, format } = useLocale();

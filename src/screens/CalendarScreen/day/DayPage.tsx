@@ -14,6 +14,7 @@ import WorkoutCard from './WorkoutCard';
 const DayPage = ({ start, context, isDrawn }: PageProps) => {
   const { t, today, catalog } = context;
   const { navigate } = useNavigation();
+  const isNarrow = context.room === 'narrow';
   const day = useStoredData(['day', start], async (sql) => ({
     ...(await readCalendarDays(sql, { from: start, to: start }, 'combined'))[0],
     hasValues: Boolean((await readLogged(sql, start)).indicatorValue),
@@ -39,8 +40,10 @@ const DayPage = ({ start, context, isDrawn }: PageProps) => {
           title={t(isAhead ? 'calendar.nothingPlanned' : 'calendar.nothingLogged')}
           message={t(isAhead ? 'calendar.emptyDayAhead' : 'calendar.emptyDay')}
         >
-          <Button isCompact icon="run" {...addWorkout} />
-          {canLogNight && <Button isCompact icon="weather-night" {...addNight} />}
+          <Button isCompact icon="run" {...addWorkout} {...(isNarrow && { label: t('common.workout') })} />
+          {canLogNight && (
+            <Button isCompact icon="weather-night" {...addNight} {...(isNarrow && { label: t('common.sleep') })} />
+          )}
         </EmptyState>
       </View>
     );
@@ -59,7 +62,7 @@ const DayPage = ({ start, context, isDrawn }: PageProps) => {
       )}
       <Section title={t('common.workouts')}>
         {workouts.map((workout) => (
-          <WorkoutCard key={workout.id} workout={workout} catalog={catalog} />
+          <WorkoutCard key={workout.id} workout={workout} catalog={catalog} isNarrow={isNarrow} />
         ))}
         {workouts.length === 0 && <Button isCompact kind="plain" icon="plus" style={styles.add} {...addWorkout} />}
       </Section>

@@ -12,15 +12,15 @@ import { describeEffort } from '../../../workouts/describe';
 import { activityIcon, type Catalog, workoutTitle } from '../../../workouts/naming';
 import { currentReminderInstant, stateOf } from '../../../workouts/rules';
 import type { Workout } from '../../../workouts/types';
-import { useIsNarrow } from '../useIsNarrow';
 import { styles } from './styles';
 
 interface Props {
   workout: Workout;
   catalog: Catalog;
+  isNarrow: boolean;
 }
 
-const WorkoutCard: FC<Props> = ({ workout, catalog }) => {
+const WorkoutCard: FC<Props> = ({ workout, catalog, isNarrow }) => {
   const { id, startTime, note } = workout;
   const { navigate } = useNavigation();
   const core = useCore();
@@ -28,7 +28,7 @@ const WorkoutCard: FC<Props> = ({ workout, catalog }) => {
   const attempt = useAttempt();
   const deleteWorkout = useDeleteWorkout();
   const state = stateOf(workout, useToday());
-  const hasRoomBeside = !useIsNarrow() && state === 'planned';
+  const hasRoomBeside = !isNarrow && state === 'planned';
 
   const name = workoutTitle(workout, catalog, t);
   const details = joinDetails(startTime && format.time(startTime), describeEffort(workout, format));

@@ -10,17 +10,16 @@ import { styles } from './styles';
 
 interface Props extends Pick<PageProps, 'mode' | 'context'> {
   day: CalendarDay;
-  isNarrow?: boolean;
 }
 
-const DayCell = ({ day, mode, context, isNarrow }: Props) => (
+const DayCell = ({ day, mode, context }: Props) => (
   <Tappable
     aria-label={describeDay(day, context)}
     onPress={() => context.openDay(day.date)}
     onLongPress={() => context.addTo(day.date)}
     style={styles.cell}
   >
-    <DayTile tile={tileOf(day, mode, context)} isNarrow={isNarrow} style={layouts.fill} />
+    <DayTile tile={tileOf(day, mode, context)} room={context.room} style={layouts.fill} />
   </Tappable>
 );
 

@@ -6,9 +6,8 @@ import type { CalendarDay } from '../../../calendar/types';
 import { COMPACT_FONT_SCALE } from '../../../constants/theme';
 import DropZone from '../strip/DropZone';
 import StreakOutline from '../tile/StreakOutline';
-import { styles as tileStyles } from '../tile/styles';
+import { roomStyles } from '../tile/styles';
 import type { PageProps } from '../types';
-import { useIsNarrow } from '../useIsNarrow';
 import DayCell from './DayCell';
 import { styles } from './styles';
 
@@ -25,7 +24,6 @@ const columns = (count: number) => `${(count * 100) / DAYS_IN_WEEK}%` as const;
 const MonthGrid = ({ days, mode, context }: Props) => {
   const { weekStart } = context.format;
   const rows = useMemo(() => monthRows(days, weekStart), [days, weekStart]);
-  const isNarrow = useIsNarrow();
 
   return (
     <View style={styles.grid}>
@@ -38,12 +36,15 @@ const MonthGrid = ({ days, mode, context }: Props) => {
           {cells.map((cell, column) =>
             typeof cell === 'number' ? (
               <View key={column} aria-hidden style={styles.cell}>
-                <Text maxFontSizeMultiplier={COMPACT_FONT_SCALE} style={[tileStyles.date, styles.outsideDay]}>
+                <Text
+                  maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+                  style={[roomStyles[context.room].date, styles.outsideDay]}
+                >
                   {cell}
                 </Text>
               </View>
             ) : (
-              <DayCell key={column} day={cell} mode={mode} context={context} isNarrow={isNarrow} />
+              <DayCell key={column} day={cell} mode={mode} context={context} />
             ),
           )}
           {streaksIn(cells).map(({ start, items }) => (

@@ -11,7 +11,7 @@ export const styles = StyleSheet.create({
   grid: { flexGrow: 1, paddingHorizontal: 6, paddingVertical: 1 },
   row: { flexGrow: 1, flexBasis: SHORTEST_TILE + 2 * CELL_MARGIN, flexDirection: 'row' },
   cell: { flex: 1, padding: CELL_MARGIN },
-  outsideDay: { margin: 2, color: colors.faintText },
+  outsideDay: { top: 2, left: 2, color: colors.faintText },
   streakSpan: { position: 'absolute', top: 0, bottom: 0, pointerEvents: 'none' },
   legend: {
     flexDirection: 'row',

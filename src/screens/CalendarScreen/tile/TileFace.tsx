@@ -3,45 +3,44 @@ import { Text } from 'react-native';
 import { Icon } from '../../../components';
 import { colors, COMPACT_FONT_SCALE } from '../../../constants/theme';
 import { dayOfMonth } from '../../../dates';
-import { styles, toneColors } from './styles';
+import type { Room } from '../types';
+import { roomStyles, styles, toneColors } from './styles';
 import type { Tile } from './tileOf';
 import WorkoutMark from './WorkoutMark';
 
 interface Props {
   tile: Tile;
-  isNarrow?: boolean;
+  room?: Room;
 }
 
-/** "7 h" has room to be large; "10 Std." has not. */
-const hoursSize = (text: string, isNarrow?: boolean): number =>
-  isNarrow ? Math.min(13.5, 63 / Math.min(text.length, 6)) : Math.min(15, 78 / text.length);
+/** "7 h" and "10 h" can be large; "7 Std." and "45 min" cannot. */
+const LONGEST_LARGE_TEXT = 4;
 
-const TileFace = ({ tile, isNarrow }: Props) => {
+const TileFace = ({ tile, room = 'regular' }: Props) => {
   const { date, tone, isToday, duration, workout } = tile;
   const color = toneColors[tone].text;
+  const sized = roomStyles[room];
   return (
     <>
       <Text
         maxFontSizeMultiplier={COMPACT_FONT_SCALE}
-        style={[styles.date, isToday ? styles.today : { color }, isToday && tone === 'trained' && styles.todayOnAccent]}
+        style={[sized.date, isToday ? styles.today : { color }, isToday && tone === 'trained' && styles.todayOnAccent]}
       >
         {dayOfMonth(date)}
       </Text>
-      {workout && <WorkoutMark {...workout} color={tone === 'plain' ? undefined : color} style={styles.cornerMark} />}
+      {workout && <WorkoutMark {...workout} color={tone === 'plain' ? undefined : color} style={sized.mark} />}
       {duration && (
         <Text
           numberOfLines={2}
           adjustsFontSizeToFit
           maxFontSizeMultiplier={COMPACT_FONT_SCALE}
-          style={[styles.duration, isNarrow && styles.narrowDuration, { color }]}
+          style={[sized.duration, { color }]}
         >
-          <Text style={[styles.hours, { fontSize: hoursSize(duration[0], isNarrow) }]}>{duration[0]}</Text>
+          <Text style={duration[0].length > LONGEST_LARGE_TEXT ? sized.longHours : sized.hours}>{duration[0]}</Text>
           {`\n${duration[1] ?? ' '}`}
         </Text>
       )}
-      {tile.hasRatingStep && (
-        <Icon name="arrow-down-bold" size={isNarrow ? 10 : 12} color={color} style={styles.ratingStep} />
-      )}
+      {tile.hasRatingStep && <Icon name="arrow-down-bold" color={color} style={sized.ratingStep} />}
       {tile.invitesEntry && <Icon name="plus" size={16} color={colors.ghost} style={styles.plus} />}
     </>
   );

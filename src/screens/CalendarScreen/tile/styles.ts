@@ -17,21 +17,15 @@ const MARK = 20;
 
 export const styles = StyleSheet.create({
   tile: { justifyContent: 'space-between', minHeight: SHORTEST_TILE, padding: 2, borderRadius: radii.tile },
-  date: { alignSelf: 'flex-start', minWidth: 18, paddingVertical: 2, fontSize: 12, textAlign: 'center' },
   today: {
-    borderRadius: 9,
+    borderRadius: 13,
     overflow: 'hidden',
     backgroundColor: colors.accentFill,
     color: colors.text,
     fontWeight: '700',
   },
   todayOnAccent: { backgroundColor: colors.text, color: colors.accentFill },
-  duration: { paddingLeft: 2, paddingBottom: 1, fontSize: 11 },
-  narrowDuration: { paddingLeft: 0, fontSize: 9.5 },
-  hours: { fontWeight: '700' },
-  ratingStep: { position: 'absolute', right: 0, bottom: 17 },
   plus: { position: 'absolute', alignSelf: 'center', top: '48%' },
-  cornerMark: { position: 'absolute', top: 2, right: 1 },
   mark: { ...layouts.centered, width: MARK, height: MARK, borderRadius: MARK / 2 },
   plannedMark: { borderWidth: 1, borderStyle: 'dashed' },
   strike: { position: 'absolute', width: MARK, height: 1.5, transform: [{ rotate: '-45deg' }] },
@@ -57,3 +51,35 @@ export const styles = StyleSheet.create({
     pointerEvents: 'none',
   },
 });
+
+const date = { alignSelf: 'flex-start', minWidth: 18, paddingVertical: 2, fontSize: 12, textAlign: 'center' } as const;
+const mark = { position: 'absolute', top: 2, right: 1 } as const;
+const ratingStep = { position: 'absolute', right: 0, bottom: 17, fontSize: 11 } as const;
+const bold = (fontSize: number) => ({ fontSize, fontWeight: '700' }) as const;
+
+export const roomStyles = {
+  narrow: StyleSheet.create({
+    date,
+    mark,
+    duration: { marginRight: -2, paddingBottom: 1, fontSize: 9.5 },
+    hours: bold(13.5),
+    longHours: bold(10.5),
+    ratingStep: { ...ratingStep, bottom: 15, fontSize: 10 },
+  }),
+  regular: StyleSheet.create({
+    date,
+    mark,
+    duration: { marginRight: -2, paddingLeft: 2, paddingBottom: 1, fontSize: 11 },
+    hours: bold(15),
+    longHours: bold(11.5),
+    ratingStep,
+  }),
+  wide: StyleSheet.create({
+    date: { ...date, minWidth: 26, margin: 4, paddingVertical: 4, fontSize: 15 },
+    mark: { ...mark, top: 9, right: 9, transform: [{ scale: 1.4 }] },
+    duration: { paddingLeft: 8, paddingBottom: 6, fontSize: 15 },
+    hours: bold(22),
+    longHours: bold(20),
+    ratingStep: { ...ratingStep, right: 6, bottom: 8, fontSize: 16 },
+  }),
+};

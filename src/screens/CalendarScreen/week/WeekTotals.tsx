@@ -26,7 +26,7 @@ const WeekTotals: FC<Props> = ({ nights, workouts, mode }) => {
     <View style={styles.totals}>
       {mode !== 'workouts' && (
         <View accessible>
-          <Text style={typography.caption}>{t('calendar.averageNight')}</Text>
+          <Text style={typography.caption}>{t('reports.figures.averageNightMin')}</Text>
           <Text style={typography.heading}>{averageNight === null ? NO_VALUE : format.duration(averageNight)}</Text>
         </View>
       )}
