@@ -41,13 +41,22 @@ test.each([
   const { core, services } = await launchTestPhone();
   await log(core, workouts());
   const isWantedAnyway = jest.fn().mockResolvedValueOnce(false).mockResolvedValueOnce(true);
-  expect(await exportBackup(core, 'share', isWantedAnyway)).toBe('cancelled');
+  expect(await exportBackup(core, 'share', { isWantedAnyway })).toBe('cancelled');
   expect(isWantedAnyway.mock.calls[0][0].fault.cause).toBe(cause);
   expect(services.files.handedOver.length).toBe(0);
 
-  expect(await exportBackup(core, 'share', isWantedAnyway)).toBe('unrestorable');
+  expect(await exportBackup(core, 'share', { isWantedAnyway })).toBe('unrestorable');
   expect(services.files.handedOver.length).toBe(1);
   expect(statusOf(core).lastBackupAt).toBeNull();
+});
+
+test('when the phone cannot tell whether the file was sent, the user’s answer decides', async () => {
+  const { core, services } = await launchTestPhone();
+  jest.spyOn(services.files, 'share').mockResolvedValue('unknown');
+  expect(await exportBackup(core, 'share', { wasSent: async () => false })).toBe('cancelled');
+  expect(statusOf(core).lastBackupAt).toBeNull();
+  expect(await exportBackup(core, 'share', { wasSent: async () => true })).toBe('exported');
+  expect(statusOf(core).lastBackupAt).toBe(NOW);
 });
 
 test('restoring an older file leaves the time of the last backup as it is', async () => {

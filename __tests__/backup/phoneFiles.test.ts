@@ -3,11 +3,13 @@ import { CachesDirectoryPath } from '@dr.pogodin/react-native-fs';
 import { keepLocalCopy, pick, saveDocuments } from '@react-native-documents/picker';
 import { existsSync, mkdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { fileURLToPath, pathToFileURL } from 'node:url';
+import { Platform } from 'react-native';
 import Share from 'react-native-share';
 import { NotTextError } from '../../src/services/files';
 import { phoneFiles } from '../../src/services/phone/phoneFiles';
 
 jest.mock('expo-crypto', () => require('node:crypto'));
+jest.mock('react-native', () => ({ Platform: { OS: 'ios' } }));
 jest.mock('react-native-share', () => ({ open: jest.fn() }));
 jest.mock('@react-native-documents/picker', () => ({
   errorCodes: { OPERATION_CANCELED: 'OPERATION_CANCELED' },
@@ -84,6 +86,8 @@ test('cancelling is no failure', async () => {
     false,
   ]);
   expect(Share.open).toHaveBeenCalledWith(expect.objectContaining({ failOnCancel: false }));
+  Platform.OS = 'android';
+  expect(await phoneFiles.share(FILE)).toBe('unknown');
 });
 
 test('a shared file outlives the next export, and an earlier launch’s files are removed', async () => {

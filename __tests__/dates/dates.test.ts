@@ -4,6 +4,7 @@ import {
   daysBetween,
   instantInZone,
   listDays,
+  momentIn,
   monthRange,
   nearestSupportedDay,
   shiftDay,
@@ -87,4 +88,15 @@ test('a day outside the supported years becomes the nearest one inside', () => {
     '2027-03-23',
     '2199-12-31',
   ]);
+});
+
+test.each([
+  ['Europe/Berlin', '2027-03-23T09:00:00+01:00'],
+  ['America/Newly_Founded', '2027-03-23T04:30:00-03:30'],
+  [null, '2027-03-23T04:30:00-03:30'],
+])('on a phone whose zone is %s, the clock reads %s', (name, expected) => {
+  const engineOffset = jest.spyOn(Date.prototype, 'getTimezoneOffset').mockReturnValue(210);
+  const { now, zone } = momentIn(name, Date.parse('2027-03-23T08:00:00Z'));
+  engineOffset.mockRestore();
+  expect(dateTimeInZone(now, zone)).toBe(expected);
 });

@@ -113,3 +113,10 @@ test('taps and buttons become responses, and a delivery does not', async () => {
     { action: 'open', workoutId: null },
   ]);
 });
+
+test('a launch that Android replays from Recents is no tap', async () => {
+  const respond = jest.fn();
+  loadOn('android', { launching: { notification: { data: {} } } }).listenToNotifications(respond);
+  await new Promise(setImmediate);
+  expect(respond).not.toHaveBeenCalled();
+});

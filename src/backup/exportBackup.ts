@@ -34,11 +34,18 @@ async function findRefusal({ name, text }: OutgoingFile): Promise<BackupRefusal 
   }
 }
 
-/** The file is first read as Restore would read it. One that would be refused goes out only if `isWantedAnyway`. */
+interface Questions {
+  /** For a file that Restore would refuse. */
+  isWantedAnyway?: (refusal: BackupRefusal) => Promise<boolean>;
+  /** For a phone that cannot tell. */
+  wasSent?: () => Promise<boolean>;
+}
+
+/** The file is first read as Restore would read it. */
 export async function exportBackup(
   core: Core,
   way: ExportWay,
-  isWantedAnyway?: (refusal: BackupRefusal) => Promise<boolean>,
+  { isWantedAnyway, wasSent }: Questions = {},
 ): Promise<ExportOutcome> {
   const { services, database, backups } = core;
   const exportedAt = dateTimeAt(services.readClock());
@@ -54,7 +61,8 @@ export async function exportBackup(
   if (refusal) {
     return (await isWantedAnyway?.(refusal)) && (await services.files[way](file)) ? 'unrestorable' : 'cancelled';
   }
-  if (!(await services.files[way](file))) {
+  const isOut = await services.files[way](file);
+  if (!(isOut === 'unknown' ? await wasSent?.() : isOut)) {
     return 'cancelled';
   }
   await finishExport();

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
+import { TAB_ROLE } from '../constants/roles';
 import { colors, COMPACT_FONT_SCALE, layouts, radii, TOUCH_TARGET } from '../constants/theme';
 import Tappable from './Tappable';
 import type { Choice } from './types';
@@ -11,7 +12,7 @@ const SegmentedControl = <Value,>({ label, options, value, onChange }: Choice<Va
       return (
         <Tappable
           key={option.label}
-          role="tab"
+          role={TAB_ROLE}
           aria-selected={isSelected}
           onPress={() => onChange(option.value)}
           style={[styles.segment, isSelected && styles.selected]}

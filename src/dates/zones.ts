@@ -44,6 +44,12 @@ export function instantInZone(day: Day, time: TimeOfDay, zone: string): number {
 export const dateTimeInZone = (instant: number, zone: string): DateTime =>
   dateTimeAtOffset(instant, offsetAt(instant, zone));
 
+/** A phone can name a zone that is newer than the app's zone data. Its present offset then stands in for it. */
+export function momentIn(zone: string | null, now: number): Moment {
+  const isKnown = zone !== null && !Number.isNaN(offsetAt(now, zone));
+  return { now, zone: isKnown ? zone : dateTimeAtOffset(now, -new Date(now).getTimezoneOffset()).slice(-6) };
+}
+
 export const dateTimeAt = ({ now, zone }: Moment): DateTime => dateTimeInZone(now, zone);
 
 export const todayAt = (moment: Moment): Day => dayOf(dateTimeAt(moment));

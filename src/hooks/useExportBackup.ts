@@ -24,11 +24,19 @@ export function useExportBackup(): BackupExport {
       confirmLabel: t('backup.unrestorable.confirm'),
     });
 
+  const wasSent = (): Promise<boolean> =>
+    askToConfirm({
+      title: t('backup.unsure.title'),
+      message: t('backup.unsure.message'),
+      confirmLabel: t('backup.unsure.yes'),
+      cancelLabel: t('backup.unsure.no'),
+    });
+
   const exportBy: BackupExport['exportBy'] = (way) =>
     attempt(async () => {
       setIsExporting(true);
       try {
-        if ((await exportBackup(core, way, isWantedAnyway)) === 'exported') {
+        if ((await exportBackup(core, way, { isWantedAnyway, wasSent })) === 'exported') {
           showToast({ message: t(`backup.exported.${way}`) });
         }
       } catch {

@@ -2,6 +2,7 @@ import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { FC } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { Icon, type IconName, Tappable } from '../components';
+import { TAB_ROLE } from '../constants/roles';
 import { colors, layouts, radii, spacing } from '../constants/theme';
 import { useLocale } from '../hooks';
 import type { TabParams } from './types';
@@ -26,7 +27,7 @@ const CapsuleTabBar: FC<BottomTabBarProps> = ({ state, navigation, insets }) => 
           return (
             <Tappable
               key={route.key}
-              role="tab"
+              role={TAB_ROLE}
               aria-selected={isCurrent}
               accessibilityShowsLargeContentViewer
               accessibilityLargeContentTitle={t(`tabs.${name}`)}

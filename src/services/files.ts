@@ -15,8 +15,8 @@ export interface OutgoingFile {
 export interface Files {
   /** Null when the user cancels. */
   pick(): Promise<PickedFile | null>;
-  /** Opens the share sheet; false when the user cancels. */
-  share(file: OutgoingFile): Promise<boolean>;
+  /** Opens the share sheet; false when the user cancels, and `unknown` when the phone cannot tell. */
+  share(file: OutgoingFile): Promise<boolean | 'unknown'>;
   /** Opens "Save as"; false when the user cancels. */
   save(file: OutgoingFile): Promise<boolean>;
 }

@@ -94,7 +94,7 @@ const PeriodHeader: FC<Props> = ({ unit, day, onChange, subtitle }) => {
 const styles = StyleSheet.create({
   header: { ...layouts.row, minHeight: HEADER_HEIGHT, paddingHorizontal: spacing.small },
   // Keeps the title centred opposite the Today button, and gives way first to a long title.
-  counterweight: { width: TOUCH_TARGET, flexShrink: 100_000 },
+  counterweight: { flexGrow: 1000, maxWidth: TOUCH_TARGET },
   titles: { ...layouts.centered, flexGrow: 1, flexShrink: 1, minHeight: TOUCH_TARGET },
   title: { ...typography.title, textAlign: 'center' },
 });

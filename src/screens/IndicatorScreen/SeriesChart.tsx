@@ -25,7 +25,7 @@ const SeriesChart: FC<Props> = ({ indicator, values, range }) => {
   return (
     <>
       <View style={layouts.row}>
-        <View accessible role="status" style={layouts.fill}>
+        <View accessible role="status" aria-live="polite" style={layouts.fill}>
           <Text style={typography.title}>{showValue(marked.value, indicator.unit, format)}</Text>
           <Text style={typography.detail}>{format.heading(marked.date, 'weekdayDayMonthYear')}</Text>
         </View>

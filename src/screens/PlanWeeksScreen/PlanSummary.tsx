@@ -33,7 +33,7 @@ const PlanSummary: FC<Props> = ({ control, template, icon }) => {
       <IconBadge icon={icon} />
       <View style={layouts.fill}>
         <Text style={typography.heading}>{template.name}</Text>
-        <Text aria-live="polite" style={typography.detail}>
+        <Text accessibilityLiveRegion="polite" style={typography.detail}>
           {summary || t('planWeeks.intro')}
         </Text>
       </View>

@@ -25,7 +25,7 @@ const WeekCountField: FC<Props> = ({ weeks, onChange }) => {
           disabled={weeks <= 1}
           onPress={() => onChange(weeks - 1)}
         />
-        <Text aria-live="polite" style={styles.weekCount}>
+        <Text accessibilityLiveRegion="polite" style={styles.weekCount}>
           {t('planWeeks.weeks', { count: weeks })}
         </Text>
         <IconButton

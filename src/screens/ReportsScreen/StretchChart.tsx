@@ -54,7 +54,7 @@ const StretchChart: FC<Props> = ({ unit, relation }) => {
         {touched && <Rect {...layout.slotOf(touched)} height={CHART_HEIGHT} rx={2} fill={colors.faintText} />}
         <StretchBars stretches={stretches} layout={layout} />
       </Plot>
-      <Text role="status" style={[styles.reading, touched && styles.touchedReading]}>
+      <Text role="status" accessibilityLiveRegion="polite" style={[styles.reading, touched && styles.touchedReading]}>
         {touched ? describe(touched, touched.night?.minutes, touched.trainingMin) : caption}
       </Text>
     </>

@@ -38,7 +38,7 @@ export function useRowDrag({ heights, drag, move }: DraggableList, index: number
   const { hapticTick } = useCore().services;
 
   const gesture = Gesture.Pan()
-    .minDistance(2)
+    .minDistance(6)
     .onStart(() => scheduleOnRN(hapticTick))
     .onUpdate(({ translationY }) => {
       drag.set({ from: index, to: placeAfter(heights.get(), index, translationY), offset: translationY });

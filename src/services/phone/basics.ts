@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
 import { getCalendars, getLocales } from 'expo-localization';
 import { openDatabaseAsync } from 'expo-sqlite';
-import type { Weekday } from '../../dates';
+import { momentIn, type Weekday } from '../../dates';
 import { type Language, LANGUAGES } from '../../i18n/languages';
 import type { Services } from '../types';
 
@@ -15,7 +15,7 @@ export const basicServices: Basics = {
   connectDatabase: () => openDatabaseAsync('duskstride.db'),
   keyValueStore: AsyncStorage,
   createId: randomUUID,
-  readClock: () => ({ now: Date.now(), zone: getCalendars()[0].timeZone ?? 'UTC' }),
+  readClock: () => momentIn(getCalendars()[0].timeZone, Date.now()),
   readPhoneConventions() {
     const locales = getLocales();
     const [{ firstWeekday, uses24hourClock }] = getCalendars();

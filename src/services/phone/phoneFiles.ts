@@ -1,6 +1,7 @@
 import { CachesDirectoryPath, exists, mkdir, readFile, stat, unlink, writeFile } from '@dr.pogodin/react-native-fs';
 import { errorCodes, isErrorWithCode, keepLocalCopy, pick, saveDocuments, types } from '@react-native-documents/picker';
 import { randomUUID } from 'expo-crypto';
+import { Platform } from 'react-native';
 import Share from 'react-native-share';
 import { decodeText, type Files, type OutgoingFile, type PickedFile } from '../files';
 
@@ -69,6 +70,9 @@ const ifCancelled =
 export const phoneFiles: Files = {
   pick: () => pickFile().catch(ifCancelled(null)),
   save: (file) => saveFile(file).catch(ifCancelled(false)),
-  share: async (file) =>
-    (await Share.open({ url: await writeToOutbox(file), type: file.mimeType, failOnCancel: false })).success,
+  async share(file) {
+    const { success } = await Share.open({ url: await writeToOutbox(file), type: file.mimeType, failOnCancel: false });
+    // Android passes on the chosen app's answer, and many say "cancelled" after sending.
+    return success || (Platform.OS === 'android' && 'unknown');
+  },
 };

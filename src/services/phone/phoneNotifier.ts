@@ -44,8 +44,9 @@ export const phoneNotifier: Notifier = {
   async schedule(id, fireAt, title, body, { channel, repeatsDaily, workout }) {
     await notifee.createChannel({ ...channel, importance: AndroidImportance.HIGH, sound: 'default' });
     if (workout) {
+      // On iOS the button opens the app: React Native starts with a scene, and a background launch may have none.
       await notifee.setNotificationCategories([
-        { id: channel.id, actions: [{ id: MARK_DONE, title: workout.doneLabel }] },
+        { id: channel.id, actions: [{ id: MARK_DONE, title: workout.doneLabel, foreground: true }] },
       ]);
     }
     // Without the permission, an exact alarm is silently not set.
@@ -100,5 +101,6 @@ export function listenToNotifications(respond: (response: NotificationResponse) 
   };
   notifee.onBackgroundEvent(onEvent);
   notifee.onForegroundEvent(onEvent);
-  notifee.getInitialNotification().then((launching) => launching && answer(launching));
+  // Android replays an old launch, without its press, when it restores the app from Recents.
+  notifee.getInitialNotification().then((launching) => launching?.pressAction && answer(launching));
 }

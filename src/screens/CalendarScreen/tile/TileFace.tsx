@@ -1,5 +1,5 @@
 import { memo } from 'react';
-import { Text } from 'react-native';
+import { PixelRatio, Text } from 'react-native';
 import { Icon } from '../../../components';
 import { colors, COMPACT_FONT_SCALE } from '../../../constants/theme';
 import { dayOfMonth } from '../../../dates';
@@ -32,7 +32,8 @@ const TileFace = ({ tile, room = 'regular' }: Props) => {
       {duration && (
         <Text
           numberOfLines={2}
-          adjustsFontSizeToFit
+          // Android shrinks such text even when it fits, so it is only for enlarged text.
+          adjustsFontSizeToFit={PixelRatio.getFontScale() > 1}
           maxFontSizeMultiplier={COMPACT_FONT_SCALE}
           style={[sized.duration, { color }]}
         >
