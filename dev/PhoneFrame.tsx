@@ -1,14 +1,32 @@
-import { type FC, type MouseEvent, type PropsWithChildren, useRef } from 'react';
+import { type FC, type MouseEvent, type PointerEvent, type PropsWithChildren, useRef } from 'react';
 
 const TAP_SLOP = 10;
 
+/** Makes a mouse behave as a finger does. */
 const PhoneFrame: FC<PropsWithChildren> = ({ children }) => {
-  const pressedAt = useRef({ x: 0, y: 0 });
+  const press = useRef({ x: 0, y: 0, isMouse: false, hasLeft: true });
+  const clickedControl = useRef<Element | null>(null);
+  const isAway = ({ clientX, clientY }: MouseEvent): boolean =>
+    Math.hypot(clientX - press.current.x, clientY - press.current.y) > TAP_SLOP;
 
-  // A browser ends a mouse drag with a click. On a phone, a swipe is never also a tap.
-  const dropClickAfterDrag = (event: MouseEvent): void => {
-    const travel = Math.hypot(event.clientX - pressedAt.current.x, event.clientY - pressedAt.current.y);
-    if (event.detail > 0 && travel > TAP_SLOP) {
+  const notePress = ({ clientX, clientY, pointerType }: PointerEvent): void => {
+    press.current = { x: clientX, y: clientY, isMouse: pointerType === 'mouse', hasLeft: false };
+  };
+
+  // A pointer can leave a view in one jump, and gesture-handler's web build spends that move on noticing.
+  const repeatFirstMove = (event: PointerEvent): void => {
+    if (!press.current.hasLeft && event.buttons > 0 && isAway(event)) {
+      press.current.hasLeft = true;
+      event.target.dispatchEvent(new window.PointerEvent('pointermove', event.nativeEvent));
+    }
+  };
+
+  // A swipe is never also a tap, and the second half of a double click presses nothing new.
+  const dropFalseClick = (event: MouseEvent): void => {
+    const control = (event.target as Element).closest('[tabindex]');
+    const isStray = press.current.isMouse && event.detail > 1 && control !== clickedControl.current;
+    clickedControl.current = control;
+    if (isStray || (event.detail > 0 && isAway(event))) {
       event.stopPropagation();
     }
   };
@@ -16,8 +34,9 @@ const PhoneFrame: FC<PropsWithChildren> = ({ children }) => {
   return (
     <main
       className="phone"
-      onPointerDownCapture={({ clientX, clientY }) => (pressedAt.current = { x: clientX, y: clientY })}
-      onClickCapture={dropClickAfterDrag}
+      onPointerDownCapture={notePress}
+      onPointerMoveCapture={repeatFirstMove}
+      onClickCapture={dropFalseClick}
     >
       {children}
     </main>

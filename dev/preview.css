@@ -1,5 +1,6 @@
 :root {
   color-scheme: dark;
+  overscroll-behavior: none;
   background: #121212;
 }
 

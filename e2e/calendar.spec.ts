@@ -116,3 +116,15 @@ test('with reduced motion, a swipe lands at once and a sheet still opens', async
   await app.button('Add').click();
   await expect(app.sheet.getByRole('button', { name: 'Sleep' })).toBeInViewport({ ratio: 1 });
 });
+
+test('a covered calendar has no handles, and the report on this month moves on with the date', async ({
+  app,
+  page,
+}) => {
+  await app.open();
+  await app.tab('Reports').click();
+  await expect(page.getByTestId(/^day-|^period-next/)).toHaveCount(1);
+  await app.setClock('2027-04-05T09:00:00+02:00');
+  await app.returnToForeground();
+  await expect(app.button('April 2027')).toBeVisible();
+});

@@ -99,3 +99,20 @@ tour('importing history', async (app) => {
   await expect(app.handle('success-message')).toBeVisible();
   await look('again', fixture('fitbit.csv'));
 });
+
+test('an import can be undone from Settings after its toast has gone', async ({ app, page }) => {
+  await app.open('/settings');
+  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), app.handle('history-import').click()]);
+  await chooser.setFiles({
+    name: 'log.csv',
+    mimeType: 'text/csv',
+    buffer: Buffer.from('Date,Activity,Minutes\n2027-03-01,Yoga,30'),
+  });
+  await app.confirm();
+  await app.button('Dismiss').click();
+  expect(await app.query('SELECT id FROM Workout')).toHaveLength(1);
+  await app.button(/^Undo the last import/).click();
+  await app.confirm();
+  await expect(app.button(/^Undo the last import/)).toHaveCount(0);
+  expect(await app.query('SELECT id FROM Workout')).toEqual([]);
+});

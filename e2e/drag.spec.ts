@@ -35,6 +35,13 @@ test.describe('with a mouse', () => {
     });
   }
 
+  test('a drop in one jump lands too, also on a day of the next month', async ({ app }) => {
+    await app.openWith({ templates });
+    await app.handle('template-morning-run').dragTo(app.button('Friday 2 April'));
+    await app.button('Friday 2 April. Morning run, Planned').click();
+    await expect(app.button('Mark done')).toBeVisible();
+  });
+
   test('a drop anywhere else springs back and adds nothing', async ({ app, page }) => {
     await app.openWith({ templates });
     await app.dragOnto(app.handle('template-morning-run'), app.tab('Week'));

@@ -70,3 +70,13 @@ test('the bedtime reminder repeats daily and opens the sleep form', async ({ app
   await fire(page, 'Tap “Time for bed”');
   await expect(app.button('Woke up on: Tuesday 4 May')).toBeVisible();
 });
+
+test('saving an open form keeps the "Mark done" that a notification made meanwhile', async ({ app, page }) => {
+  await app.openWith({ workouts: [aPlan('2027-03-25')] }, '/day/2027-03-25');
+  await app.button(/^Running · Planned/).click();
+  await app.field('Note').fill('Hills');
+  await fire(page, 'Mark done');
+  await expect(app.handle('dev-reminder')).toHaveCount(0);
+  await app.save();
+  await expect.poll(() => app.query('SELECT status, note FROM Workout')).toEqual([{ status: 'done', note: 'Hills' }]);
+});

@@ -3,7 +3,7 @@ import { listDays } from '../../src/dates';
 import { saveIndicatorValue } from '../../src/indicators/actions';
 import { saveNight } from '../../src/sleep/actions';
 import { templateTable } from '../../src/templates/storage';
-import { saveWorkout } from '../../src/workouts/actions';
+import { editWorkout } from '../../src/workouts/actions';
 import { aNight, aTemplate, aWorkout } from '../../test/records';
 import { fixture, importInto, phoneWith, planOn, recordsOf, typedValues } from './support';
 
@@ -25,10 +25,10 @@ test('undo keeps a workout edited since, and a new type that a template now uses
   const undo = await importInto(core, fixture('strava.csv'));
   const { workouts, activityTypes } = await recordsOf(core);
   const canoe = activityTypes.find((type) => type.name === 'Canoe');
-  const edited = await saveWorkout(core, { ...workouts[0], note: 'With Sam', wantsReminder: false }, workouts[0].id);
+  await editWorkout(core, workouts[0], { ...workouts[0], note: 'Windy', wantsReminder: false });
   await core.database.write((sql) => templateTable.insert(sql, [aTemplate({ activityTypeId: canoe.id })]));
   await undo();
-  expect(await recordsOf(core)).toMatchObject({ workouts: [edited], activityTypes });
+  expect(await recordsOf(core)).toMatchObject({ workouts: [{ id: workouts[0].id, note: 'Windy' }], activityTypes });
 });
 
 test('undo keeps a night that replaced an imported one, and a new indicator with a typed value', async () => {

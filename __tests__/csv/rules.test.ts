@@ -109,3 +109,15 @@ describe('a spreadsheet', () => {
     expect(plan.additions.indicators).toMatchObject([{ name: 'Weight', unit: 'lb' }]);
   });
 });
+
+test('a typed distance may name its own unit', async () => {
+  const rows = ['5 km', '10 mi', '1500m', '"1,500 m"'].map(
+    (distance, day) => `2026-11-1${day},Running,30,${distance},,`,
+  );
+  expect(await outlineOf(typedWorkouts(...rows))).toEqual([
+    '2026-11-10 running 30 5km',
+    '2026-11-11 running 30 16.09344km',
+    '2026-11-12 running 30 1.5km',
+    'ambiguousNumber 5',
+  ]);
+});

@@ -5,7 +5,13 @@ import { readImportText } from '../../src/csv/readImportFile';
 import { deleteNight, saveNight } from '../../src/sleep/actions';
 import { applyTemplate } from '../../src/templates/applyTemplate';
 import { planWeeks } from '../../src/templates/planWeeks';
-import { deleteWorkoutAndLaterPlans, deleteWorkouts, markWorkoutDone, saveWorkout } from '../../src/workouts/actions';
+import {
+  addWorkout,
+  deleteWorkoutAndLaterPlans,
+  deleteWorkouts,
+  editWorkout,
+  markWorkoutDone,
+} from '../../src/workouts/actions';
 import { exportText, restoreText } from '../../test/backups';
 import { aTemplate } from '../../test/records';
 import { dayAfter, instantOf, nightMinutes, todayOf } from './model';
@@ -83,12 +89,12 @@ export const ACTIONS = {
   },
   async logWorkout(world) {
     const draft = someWorkout(world);
-    await saveWorkout(world.core, draft);
+    await addWorkout(world.core, draft);
     world.model.workouts.push(fromDraft(draft));
   },
   editWorkout: onSomeWorkout(async (world, stored, twin) => {
     const draft = someWorkout(world, stored.templateId);
-    await saveWorkout(world.core, draft, stored.id);
+    await editWorkout(world.core, stored, draft);
     Object.assign(twin, fromDraft(draft));
   }),
   markDone: onSomeWorkout(async ({ core }, stored, twin) => {

@@ -6,7 +6,7 @@ import { saveNight } from '../../src/sleep/actions';
 import { deleteTemplate, reorderTemplates, saveTemplate } from '../../src/templates/actions';
 import { applyTemplate } from '../../src/templates/applyTemplate';
 import { planWeeks } from '../../src/templates/planWeeks';
-import { deleteWorkoutAndLaterPlans, markWorkoutDone, saveWorkout } from '../../src/workouts/actions';
+import { deleteWorkoutAndLaterPlans, editWorkout, markWorkoutDone } from '../../src/workouts/actions';
 import { draftOf } from '../../src/workouts/buildWorkout';
 import { failStatement } from '../../test/failStatement';
 import { launchWith } from '../../test/launchWith';
@@ -35,7 +35,7 @@ const WRITES = {
       { mayReplace: true },
     ),
   'editing a workout': (core) => () =>
-    saveWorkout(core, { ...draftOf(plan), startTime: '20:00', note: LONG_NOTE }, plan.id),
+    editWorkout(core, plan, { ...draftOf(plan), startTime: '20:00', note: LONG_NOTE }),
   'planning weeks': (core) => () => planWeeks(core, template, { firstDay: '2027-03-24', weekdays: [1, 3], weeks: 52 }),
   'an import': async (core) => applyImport.bind(null, core, await previewFile(core)),
   'undoing an import': async (core) => applyImport(core, await previewFile(core)),

@@ -2,7 +2,7 @@ import { dateTimeInZone, shiftDay } from '../../src/dates';
 import { answerReminder } from '../../src/reminders/answerReminder';
 import { saveNight } from '../../src/sleep/actions';
 import { applyTemplate } from '../../src/templates/applyTemplate';
-import { deleteWorkouts, markWorkoutDone, saveWorkout } from '../../src/workouts/actions';
+import { deleteWorkouts, editWorkout, markWorkoutDone } from '../../src/workouts/actions';
 import { draftOf } from '../../src/workouts/buildWorkout';
 import { aNight, aPlan, aTemplate, aWorkout } from '../../test/records';
 import { launchWith } from '../../test/launchWith';
@@ -29,7 +29,7 @@ describe('a workout reminder', () => {
   test('follows edits, the lead time and the zone', async () => {
     const plan = aPlan('2027-03-25');
     const phone = await launchWith({ workouts: [plan] });
-    await saveWorkout(phone.core, { ...draftOf(plan), startTime: '00:30' }, plan.id);
+    await editWorkout(phone.core, plan, { ...draftOf(plan), startTime: '00:30' });
     await phone.core.changeSettings({ workoutLeadMin: 60 });
     expect(await fireTimes(phone)).toEqual(['03-24T23:30']);
     expect((await scheduled(phone))[0].body).toBe('Thursday 25 March · Starts at 00:30 · 30 min');

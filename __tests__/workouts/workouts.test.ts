@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { createFormat } from '../../src/i18n/createFormat';
 import { createTranslator } from '../../src/i18n/createTranslator';
 import { LANGUAGES } from '../../src/i18n/languages';
-import { deleteWorkoutAndLaterPlans, markWorkoutDone, saveWorkout } from '../../src/workouts/actions';
+import { deleteWorkoutAndLaterPlans, editWorkout, markWorkoutDone } from '../../src/workouts/actions';
 import { draftOf } from '../../src/workouts/buildWorkout';
 import { newWorkoutDraft, workoutForm } from '../../src/workouts/workoutForm';
 import { aPlan, aTemplate, aWorkout } from '../../test/records';
@@ -26,8 +26,8 @@ test.each(LANGUAGES)('either decimal mark works in %s', (language) => {
 test.each([
   ['en', '2,500', 'ambiguousNumber|2.5|2500'],
   ['de', '10.000', 'ambiguousNumber|10|10000'],
-  ['en', '-1', 'distanceRange|10000'],
-  ['en', '10000.1', 'distanceRange|10000'],
+  ['en', '-1', 'distanceRange|10000|6213'],
+  ['en', '10000.1', 'distanceRange|10000|6213'],
   ['en', 'far', 'notANumber'],
 ])('in %s, the distance %s is refused', (language, text, problem) => {
   expect(typeDistance(text, formatIn(language))).toBe(problem);
@@ -56,7 +56,8 @@ test('undoing "Mark done" brings back the plan and its reminder, and keeps an ed
   const plan = aPlan('2027-03-25');
   const { core, stored } = await launchWith({ workouts: [plan] });
   const undo = await markWorkoutDone(core, plan.id);
-  await saveWorkout(core, { ...draftOf((await stored()).workouts[0]), note: 'Hills' }, plan.id);
+  const [done] = (await stored()).workouts;
+  await editWorkout(core, done, { ...draftOf(done), note: 'Hills' });
   await undo();
   expect((await stored()).workouts).toMatchObject([
     { status: 'planned', note: 'Hills', reminderAt: '2027-03-25T18:30:00+01:00' },

@@ -29,6 +29,10 @@ export class AppDriver {
     await this.page.clock.setSystemTime(new Date(now));
   }
 
+  useRealClock() {
+    this.hasClock = true;
+  }
+
   async open(path = '/') {
     if (!this.hasClock) {
       await this.setClock(NOW);

@@ -1,16 +1,18 @@
-import { dayOfMonth, daysBetween, shiftDay, type Weekday, weekRange } from '../dates';
+import { type Day, type DayRange, monthRange, type Weekday, weekRange } from '../dates';
 import type { CalendarDay } from './types';
 
 export const DAYS_IN_WEEK = 7;
 
-/** A day of the month, or only the number of a day that belongs to the month before or after. */
-export type GridCell = CalendarDay | number;
-
-export function monthRows(days: readonly CalendarDay[], weekStart: Weekday): GridCell[][] {
-  const first = days[0].date;
-  const leading = daysBetween(weekRange(first, weekStart).from, first);
-  const cellAt = (index: number): GridCell => days[index] ?? dayOfMonth(shiftDay(first, index));
-  return Array.from({ length: Math.ceil((leading + days.length) / DAYS_IN_WEEK) }, (_row, row) =>
-    Array.from({ length: DAYS_IN_WEEK }, (_column, column) => cellAt(row * DAYS_IN_WEEK + column - leading)),
-  );
+/** The month of this day, filled out to whole weeks. */
+export function gridRange(day: Day, weekStart: Weekday): DayRange {
+  const { from, to } = monthRange(day);
+  return { from: weekRange(from, weekStart).from, to: weekRange(to, weekStart).to };
 }
+
+/** The first week always ends inside the month. */
+export const monthOfGrid = (days: readonly CalendarDay[]): DayRange => monthRange(days[DAYS_IN_WEEK - 1].date);
+
+export const weeksOf = (days: readonly CalendarDay[]): CalendarDay[][] =>
+  Array.from({ length: days.length / DAYS_IN_WEEK }, (_, week) =>
+    days.slice(week * DAYS_IN_WEEK, (week + 1) * DAYS_IN_WEEK),
+  );

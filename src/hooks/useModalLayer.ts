@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent } from 'react';
 import { BackHandler, Keyboard, Platform } from 'react-native';
-import { countModalLayer } from '../overlays';
+import { addModalLayer } from '../overlays';
 
 /** For a dialog or sheet: it takes Android's back button, and screen readers skip the screen beneath it. */
 export function useModalLayer(onBack: () => void): void {
@@ -8,7 +8,7 @@ export function useModalLayer(onBack: () => void): void {
 
   useEffect(() => {
     Keyboard.dismiss();
-    countModalLayer(1);
+    const removeLayer = addModalLayer(() => goBack());
     const backButton =
       Platform.OS === 'android'
         ? BackHandler.addEventListener('hardwareBackPress', () => {
@@ -17,7 +17,7 @@ export function useModalLayer(onBack: () => void): void {
           })
         : null;
     return () => {
-      countModalLayer(-1);
+      removeLayer();
       backButton?.remove();
     };
   }, []);

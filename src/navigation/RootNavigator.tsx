@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { colors, layouts } from '../constants/theme';
 import { useCore } from '../hooks';
-import { modalLayerStore } from '../overlays';
+import { closeModalLayers, modalLayerStore } from '../overlays';
 import { actionForLink, linking } from './linking';
 import ScreenStack from './ScreenStack';
 import type { ScreenName, StackParams } from './types';
@@ -18,7 +18,7 @@ const THEME: Theme = {
 const RootNavigator: FC = () => {
   const { analytics, links } = useCore().services;
   const container = useNavigationContainerRef<StackParams>();
-  const isCovered = useStore(modalLayerStore, ({ count }) => count > 0);
+  const isCovered = useStore(modalLayerStore, ({ layers }) => layers.length > 0);
   const [isReady, setIsReady] = useState(false);
   const trackedRoute = useRef<string>(undefined);
 
@@ -50,7 +50,11 @@ const RootNavigator: FC = () => {
         setIsReady(true);
         trackScreen();
       }}
-      onStateChange={trackScreen}
+      onStateChange={() => {
+        // A link can change the screen beneath a sheet or a dialog.
+        closeModalLayers();
+        trackScreen();
+      }}
     >
       <PortalProvider>
         <View

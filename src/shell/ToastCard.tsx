@@ -1,4 +1,4 @@
-import { type FC, useEffect, useState } from 'react';
+import { type FC, useEffect } from 'react';
 import { AccessibilityInfo, StyleSheet, Text, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button, Icon, IconButton } from '../components';
@@ -8,7 +8,6 @@ import { hideToast, type Toast } from '../overlays';
 
 const QUICK_NOTE_MS = 6000;
 const OUTCOME_MS = 20_000;
-const DOUBLE_TAP_MS = 350;
 // Above the tab bar and the template strip, so that it covers neither them nor a form's Save.
 const LIFT = 148;
 
@@ -16,16 +15,11 @@ const ToastCard: FC<Toast> = ({ message, tone, undo }) => {
   const { t } = useLocale();
   const attempt = useAttempt();
   const bottom = useSafeAreaInsets().bottom + LIFT;
-  // It may appear under a finger that is about to tap again.
-  const [takesTaps, setTakesTaps] = useState(false);
 
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(message);
-    const timers = [
-      setTimeout(() => setTakesTaps(true), DOUBLE_TAP_MS),
-      setTimeout(hideToast, tone ? OUTCOME_MS : QUICK_NOTE_MS),
-    ];
-    return () => timers.forEach(clearTimeout);
+    const timer = setTimeout(hideToast, tone ? OUTCOME_MS : QUICK_NOTE_MS);
+    return () => clearTimeout(timer);
   }, [message, tone]);
 
   return (
@@ -41,7 +35,6 @@ const ToastCard: FC<Toast> = ({ message, tone, undo }) => {
             isCompact
             kind="plain"
             label={t('common.undo')}
-            disabled={!takesTaps}
             onPress={() => {
               hideToast();
               attempt(undo);
@@ -83,7 +76,7 @@ const styles = StyleSheet.create({
   },
   error: { borderColor: colors.errorFill, backgroundColor: colors.errorTint },
   icon: { marginRight: spacing.small },
-  message: { ...typography.detail, flex: 1, paddingVertical: spacing.small, color: colors.text },
+  message: { ...typography.detail, flex: 1, minWidth: 0, paddingVertical: spacing.small, color: colors.text },
   undo: { paddingRight: 0 },
 });
 

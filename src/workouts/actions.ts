@@ -1,16 +1,20 @@
 import type { Undo } from '../database/types';
 import { todayAt } from '../dates';
 import type { Core } from '../startup/types';
-import { buildWorkout, reviseWorkout } from './buildWorkout';
+import { buildWorkout, draftOf, reviseWorkout } from './buildWorkout';
 import { workoutTable } from './storage';
 import type { Workout, WorkoutDraft } from './types';
 
-/** Adds a workout, or rewrites the one with this id. */
-export const saveWorkout = (core: Core, draft: WorkoutDraft, id?: string): Promise<Workout> =>
+export const addWorkout = (core: Core, draft: WorkoutDraft): Promise<void> =>
+  core.database.write((sql) => workoutTable.insert(sql, [buildWorkout(core, draft)]));
+
+/** Writes only what the user changed, since a notification's "Mark done" can come while the form is open. */
+export const editWorkout = (core: Core, opened: Workout, edited: WorkoutDraft): Promise<void> =>
   core.database.write(async (sql) => {
-    const workout = buildWorkout(core, draft, id === undefined ? null : await workoutTable.find(sql, id));
-    await workoutTable.save(sql, [workout]);
-    return workout;
+    const before = draftOf(opened);
+    const edits = Object.entries(edited).filter(([field, value]) => value !== before[field as keyof WorkoutDraft]);
+    const latest = (await workoutTable.find(sql, opened.id)) ?? opened;
+    await workoutTable.save(sql, [reviseWorkout(core, latest, Object.fromEntries(edits))]);
   });
 
 /** Resolves to the workout as it was, or to null when it has been deleted since. */

@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { fromKm } from '../utils/distance';
 import { dateTimeField, dayField, idField, noteField, timeField } from '../validation/fields';
 import { problem } from '../validation/problems';
 
@@ -11,7 +12,7 @@ export const workoutDurationField = z
   .min(1, durationProblem)
   .max(MAX_WORKOUT_MINUTES, durationProblem);
 
-const distanceProblem = problem('distanceRange', MAX_DISTANCE_KM);
+const distanceProblem = problem('distanceRange', MAX_DISTANCE_KM, Math.floor(fromKm(MAX_DISTANCE_KM, 'mi')));
 export const distanceField = z
   .number(distanceProblem)
   .min(0, distanceProblem)

@@ -55,7 +55,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.tight,
   },
   flush: { paddingRight: 0 },
-  text: { ...typography.body, flex: 1 },
+  text: { ...typography.body, flex: 1, minWidth: 0 },
   unset: { color: colors.secondaryText },
 });
 

@@ -33,7 +33,7 @@ const ScreenHeader: FC<Props> = ({ title, exit, action }) => {
 
 const styles = StyleSheet.create({
   header: { ...layouts.row, minHeight: HEADER_HEIGHT, paddingHorizontal: spacing.small },
-  title: { ...typography.title, flex: 1, textAlign: 'center' },
+  title: { ...typography.title, flex: 1, minWidth: 0, textAlign: 'center' },
   action: { ...layouts.row, minWidth: TOUCH_TARGET },
 });
 

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { type FC, type ReactNode, useState } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import {
@@ -16,6 +17,7 @@ import {
   periodRange,
   type PeriodUnit,
   shiftPeriod,
+  SUPPORTED_DAYS,
   yearOf,
 } from '../../dates';
 import { useCore, useLocale, useToday } from '../../hooks';
@@ -36,6 +38,7 @@ const PeriodHeader: FC<Props> = ({ unit, day, onChange, subtitle }) => {
   const { SystemPicker } = useCore().services;
   const { t, format } = useLocale();
   const today = useToday();
+  const isFocused = useIsFocused();
   const [isJumping, setIsJumping] = useState(false);
   const range = periodRange(unit, day, format.weekStart);
   const isAway = !isWithin(today, range);
@@ -53,7 +56,8 @@ const PeriodHeader: FC<Props> = ({ unit, day, onChange, subtitle }) => {
   return (
     <View style={styles.header}>
       <IconButton
-        testID="period-previous"
+        testID={isFocused ? 'period-previous' : undefined}
+        disabled={range.from <= SUPPORTED_DAYS.from}
         icon="chevron-left"
         size={28}
         label={t(`periods.previous.${unit}`)}
@@ -75,7 +79,8 @@ const PeriodHeader: FC<Props> = ({ unit, day, onChange, subtitle }) => {
         />
       )}
       <IconButton
-        testID="period-next"
+        testID={isFocused ? 'period-next' : undefined}
+        disabled={range.to >= SUPPORTED_DAYS.to}
         icon="chevron-right"
         size={28}
         label={t(`periods.next.${unit}`)}

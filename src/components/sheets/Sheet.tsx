@@ -65,7 +65,7 @@ const Sheet: FC<Props> = ({ title, onClose, children }) => {
 const styles = StyleSheet.create({
   layer: layouts.cover,
   header: { ...layouts.row, paddingLeft: spacing.gutter, paddingRight: spacing.tight },
-  title: { ...typography.title, flex: 1 },
+  title: { ...typography.title, flex: 1, minWidth: 0 },
 });
 
 export default Sheet;

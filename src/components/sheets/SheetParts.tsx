@@ -4,13 +4,14 @@ import type { FC } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { colors, layouts, radii } from '../../constants/theme';
+import { ignoringStrayTaps } from '../strayTaps';
 
 export const SheetBackdrop: FC<BottomSheetBackdropProps> = ({ animatedIndex }) => {
   const { close } = useBottomSheet();
   const fade = useAnimatedStyle(() => ({ opacity: animatedIndex.get() + 1 }));
   return (
     <Animated.View style={[styles.backdrop, fade]}>
-      <Pressable accessible={false} tabIndex={-1} onPress={() => close()} style={layouts.cover} />
+      <Pressable accessible={false} tabIndex={-1} {...ignoringStrayTaps(() => close())} style={layouts.cover} />
     </Animated.View>
   );
 };

@@ -2,6 +2,7 @@ import type { DateTime } from '../../dates';
 import { TRANSLATIONS } from '../../i18n/translations';
 import { buildNight } from '../../sleep/buildNight';
 import { toKm } from '../../utils/distance';
+import { readNumber } from '../../utils/readNumber';
 import { dateTimeField } from '../../validation/fields';
 import { problem } from '../../validation/problems';
 import type { Workout } from '../../workouts/types';
@@ -55,8 +56,24 @@ const DISTANCE_COLUMNS: [Column, (figure: number, row: RowReader) => number][] =
   ['distance', (figure, row) => toKm(figure, row.reading.distanceUnit())],
 ];
 
+const WITH_UNIT = /^([\d\s.,]*\d)\s*(?:(km|км)|(mi|miles?)|m|м)$/i;
+
+/** "5 km", "10 mi" and "1500 m" mean what they say, whatever the column's unit. */
+function readWithUnit(row: RowReader, column: Column): number | null {
+  const [, text = '', isKm, isMiles] = WITH_UNIT.exec(row.text(column)) ?? [];
+  const figures = readNumber(text);
+  if (figures.length !== 1) {
+    return figures.length === 0 ? null : row.fail(column, problem('ambiguousNumber', ...figures));
+  }
+  return isKm || isMiles ? toKm(figures[0], isKm ? 'km' : 'mi') : metresToKm(figures[0]);
+}
+
 function readDistance(row: RowReader): number | null {
   for (const [column, inKm] of DISTANCE_COLUMNS) {
+    const stated = readWithUnit(row, column);
+    if (stated !== null) {
+      return stated || null;
+    }
     const figure = row.number(column);
     if (figure || (figure === 0 && isExported(row))) {
       return inKm(figure, row);

@@ -1,14 +1,16 @@
+import { useIsFocused } from '@react-navigation/native';
 import { type FC, useMemo, useRef, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { readLogged } from '../../calendar/storage';
 import { CALENDAR_VIEWS, type CalendarMode } from '../../calendar/types';
 import { AddButton, PeriodHeader, Screen, SegmentedControl } from '../../components';
 import { layouts } from '../../constants/theme';
-import type { Day } from '../../dates';
+import { type Day, isWithin, periodRange } from '../../dates';
 import { useCatalog, useLocale, useStoredData, useToday } from '../../hooks';
 import type { TabProps } from '../../navigation/types';
 import BackupNote from './BackupNote';
 import WeekStrip from './day/WeekStrip';
+import { InView } from './inView';
 import LoggingHint from './LoggingHint';
 import ModeToggle from './ModeToggle';
 import PeriodView from './PeriodView';
@@ -34,6 +36,7 @@ const CalendarScreen: FC<TabProps<'Calendar'>> = ({ route }) => {
   const [mode, setMode] = useState<CalendarMode>('combined');
   const [addingTo, setAddingTo] = useState<Day | null>(null);
   const [room, onLayout] = useRoom();
+  const isFocused = useIsFocused();
   const viewport = useRef<View>(null);
 
   const context = useMemo<CalendarContext | undefined>(
@@ -41,8 +44,12 @@ const CalendarScreen: FC<TabProps<'Calendar'>> = ({ route }) => {
     [t, format, today, catalog, room, openDay],
   );
   const views = useMemo(() => CALENDAR_VIEWS.map((value) => ({ value, label: t(`periods.${value}`) })), [t]);
-  // In Month and Week, the + button and the prompts are about today.
+  // In Month and Week, the + button and the steps are about today.
   const focusDay = view === 'day' ? day : today;
+  const showsToday = isWithin(today, periodRange(view, day, format.weekStart));
+  const hint = view !== 'day' && logged && <LoggingHint logged={logged} />;
+  // A new user must not have to scroll to the hint.
+  const isNewInstall = !logged?.anythingEver;
 
   return (
     <Screen isTab>
@@ -54,13 +61,16 @@ const CalendarScreen: FC<TabProps<'Calendar'>> = ({ route }) => {
       {context && (
         <DragLayer viewport={viewport} catalog={context.catalog}>
           <View ref={viewport} collapsable={false} style={layouts.fill}>
-            {view === 'day' && <WeekStrip day={day} context={context} />}
-            <ScrollView key={view} contentContainerStyle={styles.period}>
-              <PeriodView view={view} day={day} mode={mode} context={context} onChange={showDay} />
-              {view !== 'day' && logged && <LoggingHint logged={logged} />}
-            </ScrollView>
+            <InView value={isFocused}>
+              {view === 'day' && <WeekStrip day={day} context={context} />}
+              <ScrollView key={view} contentContainerStyle={styles.period}>
+                <PeriodView view={view} day={day} mode={mode} context={context} onChange={showDay} />
+                {!isNewInstall && hint}
+              </ScrollView>
+            </InView>
           </View>
-          {focusDay === today && (
+          {isNewInstall && hint}
+          {showsToday && (
             <View style={styles.prompt}>{usualTimes ? <UsualNightCard times={usualTimes} /> : <BackupNote />}</View>
           )}
           <View style={styles.dock}>

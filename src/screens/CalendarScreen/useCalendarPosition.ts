@@ -25,25 +25,14 @@ export function useCalendarPosition(link: TabParams['Calendar']): Position {
     setPosition(positionOfLink(link));
   }
 
-  const showDay = useCallback(
-    (day: Day) => setPosition(({ view }) => ({ view, day: day === today ? null : nearestSupportedDay(day) })),
-    [today],
-  );
-  const showView = useCallback(
-    (view: CalendarView) =>
-      setPosition(({ view: left, day }) => ({
-        view,
-        day: day && !isWithin(today, periodRange(left, day, weekStart)) ? day : null,
-      })),
+  const show = useCallback(
+    (view: CalendarView, day: Day) =>
+      setPosition({ view, day: isWithin(today, periodRange(view, day, weekStart)) ? null : nearestSupportedDay(day) }),
     [today, weekStart],
   );
-  const openDay = useCallback(
-    (day: Day) => {
-      showView('day');
-      showDay(day);
-    },
-    [showView, showDay],
-  );
+  const showDay = (day: Day): void => show(position.view, day);
+  const showView = (view: CalendarView): void => setPosition({ ...position, view });
+  const openDay = useCallback((day: Day) => show('day', day), [show]);
 
   return { view: position.view, day: position.day ?? today, showView, showDay, openDay };
 }

@@ -3,6 +3,7 @@ import { useEffect, useState } from 'react';
 import { applyImport } from '../../csv/applyImport';
 import type { Answers } from '../../csv/cells/types';
 import { type ImportOffer, importOfferStore } from '../../csv/importOffer';
+import { rememberImport } from '../../csv/lastImport';
 import { previewImport } from '../../csv/previewImport';
 import { countAdded } from '../../csv/summary';
 import { useAttempt, useCore, useLocale } from '../../hooks';
@@ -33,12 +34,12 @@ export function useImportRun(): ImportRun {
   usePreventRemove(progress !== null && !isOver, () => undefined);
   useEffect(() => (isOver ? navigation.goBack() : undefined), [isOver, navigation]);
 
-  async function run({ plan }: ImportOffer): Promise<void> {
+  async function run({ fileName, plan }: ImportOffer): Promise<void> {
     const count = countAdded(plan);
     setHasFailed(false);
     setProgress(0);
     try {
-      const undo = count > 0 ? await applyImport(core, plan, setProgress) : undefined;
+      const undo = count > 0 ? rememberImport(fileName, await applyImport(core, plan, setProgress)) : undefined;
       const message = undo
         ? t(`historyImport.added.${plan.file.format.subject}`, { count })
         : t('historyImport.nothingAdded');

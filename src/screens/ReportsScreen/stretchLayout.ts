@@ -19,7 +19,7 @@ export interface StretchLayout {
   trainingDrop: (minutes: number) => Rise;
 }
 
-export function layOutStretches({ range, stretches }: SleepAndTraining, width: number): StretchLayout {
+export function layOutStretches({ range, figures, stretches }: SleepAndTraining, width: number): StretchLayout {
   const nightScaleMin = Math.max(LEAST_NIGHT_SCALE_MIN, ...stretches.map(({ night }) => night?.minutes ?? 0));
   const trainingScaleMin = 60 * Math.max(1, ...stretches.map(({ trainingMin }) => Math.ceil(trainingMin / 60)));
 
@@ -35,7 +35,7 @@ export function layOutStretches({ range, stretches }: SleepAndTraining, width: n
         minutes,
       })),
       { y: (NIGHTS_HEIGHT + TRAINING_TOP) / 2, minutes: 0 },
-      { y: TRAINING_TOP + TRAINING_HEIGHT, minutes: trainingScaleMin },
+      ...(figures.minutes ? [{ y: TRAINING_TOP + TRAINING_HEIGHT, minutes: trainingScaleMin }] : []),
     ],
     slotOf({ from, to }) {
       const [left, right] = [from, to].map(dayScale(range, width));

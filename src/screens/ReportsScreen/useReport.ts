@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { isWithin, periodRange } from '../../dates';
 import { useLocale, useStoredData, useToday } from '../../hooks';
 import type { TabParams } from '../../navigation/types';
 import { periodFromLink } from '../../reports/periods';
@@ -21,6 +22,14 @@ export function useReport(link: TabParams['Reports']): ShownReport {
   if (link && link !== followedLink) {
     setFollowedLink(link);
     setPeriod(periodFromLink(link.period, today));
+  }
+  // A report on the present moves on with it.
+  const [knownToday, setKnownToday] = useState(today);
+  if (today !== knownToday) {
+    setKnownToday(today);
+    if (isWithin(knownToday, periodRange(period.unit, period.day, weekStart))) {
+      setPeriod({ ...period, day: today });
+    }
   }
 
   const request = { ...period, today, weekStart };

@@ -14,20 +14,25 @@ interface Props {
   onMove: (to: number) => void;
 }
 
-const MOVES = [
-  { name: 'moveUp', icon: 'arrow-up', step: -1 },
-  { name: 'moveDown', icon: 'arrow-down', step: 1 },
-] as const;
+const movesFrom = (index: number, count: number) =>
+  (
+    [
+      { name: 'moveFirst', icon: 'arrow-collapse-up', to: 0, isPossible: index > 1 },
+      { name: 'moveUp', icon: 'arrow-up', to: index - 1, isPossible: index > 0 },
+      { name: 'moveDown', icon: 'arrow-down', to: index + 1, isPossible: index < count - 1 },
+      { name: 'moveLast', icon: 'arrow-collapse-down', to: count - 1, isPossible: index < count - 2 },
+    ] as const
+  ).filter((move) => move.isPossible);
 
 /** Dragged, it moves the row. The same moves are accessibility actions, and a tap offers them in a sheet. */
 const ReorderHandle: FC<Props> = ({ name, gesture, index, count, onMove }) => {
   const { t } = useLocale();
   const [isOffering, setIsOffering] = useState(false);
-  const moves = MOVES.filter(({ step }) => index + step >= 0 && index + step < count);
+  const moves = movesFrom(index, count);
 
   const make = (moveName: string): void => {
     setIsOffering(false);
-    moves.filter((move) => move.name === moveName).forEach(({ step }) => onMove(index + step));
+    moves.filter((move) => move.name === moveName).forEach(({ to }) => onMove(to));
   };
 
   return (

@@ -3,7 +3,7 @@ import { type FC, useState } from 'react';
 import { ActivityField, Button, EffortFields, FormScreen, TextField, WhenField } from '../../components';
 import { useCore, useDeleteWorkout, useEditor, useFirst, useLocale } from '../../hooks';
 import { templateDraftOf } from '../../templates/templateForm';
-import { saveWorkout } from '../../workouts/actions';
+import { addWorkout, editWorkout } from '../../workouts/actions';
 import { type Catalog, workoutTitle } from '../../workouts/naming';
 import type { Workout, WorkoutDraft } from '../../workouts/types';
 import { workoutForm } from '../../workouts/workoutForm';
@@ -27,7 +27,7 @@ const WorkoutForm: FC<Props> = ({ catalog, ...opened }) => {
   const editor = useEditor({
     ...rules,
     async save(edited) {
-      await saveWorkout(core, edited, stored?.id);
+      await (stored ? editWorkout(core, stored, edited) : addWorkout(core, edited));
       core.services.analytics.track('workout-saved');
     },
   });

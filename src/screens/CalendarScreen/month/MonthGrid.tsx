@@ -1,53 +1,36 @@
-import { memo, useMemo } from 'react';
-import { Text, View } from 'react-native';
-import { DAYS_IN_WEEK, type GridCell, monthRows } from '../../../calendar/monthGrid';
+import { memo } from 'react';
+import { View } from 'react-native';
+import { DAYS_IN_WEEK, monthOfGrid, weeksOf } from '../../../calendar/monthGrid';
 import { splitAtStreaks } from '../../../calendar/streakRuns';
 import type { CalendarDay } from '../../../calendar/types';
-import { COMPACT_FONT_SCALE } from '../../../constants/theme';
+import { isWithin } from '../../../dates';
 import DropZone from '../strip/DropZone';
 import StreakOutline from '../tile/StreakOutline';
-import { roomStyles } from '../tile/styles';
 import type { PageProps } from '../types';
 import DayCell from './DayCell';
 import { styles } from './styles';
 
 interface Props extends Pick<PageProps, 'mode' | 'context'> {
+  /** Whole weeks. */
   days: CalendarDay[];
 }
-
-const streaksIn = (cells: GridCell[]) =>
-  splitAtStreaks(cells, (cell) => typeof cell === 'object' && cell.isInBadStreak).filter((run) => run.isStreak);
 
 const columns = (count: number) => `${(count * 100) / DAYS_IN_WEEK}%` as const;
 
 /** Cells are keyed by position, so another month reuses the views that are there. */
 const MonthGrid = ({ days, mode, context }: Props) => {
-  const { weekStart } = context.format;
-  const rows = useMemo(() => monthRows(days, weekStart), [days, weekStart]);
+  const month = monthOfGrid(days);
+  const streaksIn = (week: CalendarDay[]) =>
+    splitAtStreaks(week, (day) => day.isInBadStreak && isWithin(day.date, month)).filter((run) => run.isStreak);
 
   return (
     <View style={styles.grid}>
-      {rows.map((cells, row) => (
-        <DropZone
-          key={row}
-          days={cells.map((cell) => (typeof cell === 'number' ? null : cell.date))}
-          style={styles.row}
-        >
-          {cells.map((cell, column) =>
-            typeof cell === 'number' ? (
-              <View key={column} aria-hidden style={styles.cell}>
-                <Text
-                  maxFontSizeMultiplier={COMPACT_FONT_SCALE}
-                  style={[roomStyles[context.room].date, styles.outsideDay]}
-                >
-                  {cell}
-                </Text>
-              </View>
-            ) : (
-              <DayCell key={column} day={cell} mode={mode} context={context} />
-            ),
-          )}
-          {streaksIn(cells).map(({ start, items }) => (
+      {weeksOf(days).map((week, row) => (
+        <DropZone key={row} days={week.map((day) => day.date)} style={styles.row}>
+          {week.map((day, column) => (
+            <DayCell key={column} day={day} mode={mode} context={context} isOutside={!isWithin(day.date, month)} />
+          ))}
+          {streaksIn(week).map(({ start, items }) => (
             <View key={start} style={[styles.streakSpan, { left: columns(start), width: columns(items.length) }]}>
               <StreakOutline />
             </View>

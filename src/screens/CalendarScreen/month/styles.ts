@@ -12,6 +12,7 @@ export const styles = StyleSheet.create({
   row: { flexGrow: 1, flexBasis: SHORTEST_TILE + 2 * CELL_MARGIN, flexDirection: 'row' },
   cell: { flex: 1, padding: CELL_MARGIN },
   outsideDay: { top: 2, left: 2, color: colors.faintText },
+  outsideMark: { margin: CELL_MARGIN },
   streakSpan: { position: 'absolute', top: 0, bottom: 0, pointerEvents: 'none' },
   legend: {
     flexDirection: 'row',

@@ -37,5 +37,5 @@ export const styles = StyleSheet.create({
   track: { height: 6, borderRadius: 3, backgroundColor: colors.raised },
   bar: { flex: 1, minWidth: 4, borderRadius: 3 },
   workout: { ...layouts.row, gap: spacing.tight },
-  workoutTitle: { ...typography.detail, flex: 1, color: colors.text, fontSize: 13 },
+  workoutTitle: { ...typography.detail, flex: 1, minWidth: 0, color: colors.text, fontSize: 13 },
 });
