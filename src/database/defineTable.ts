@@ -19,6 +19,12 @@ export interface Table<Item> {
   remove(sql: Sql, ids: readonly string[]): Promise<void>;
 }
 
+const READERS: Record<ColumnKind, (stored: SqlValue) => unknown> = {
+  plain: (stored) => stored,
+  flag: Boolean,
+  decimal: Number,
+};
+
 const ROWS_PER_STATEMENT = 5000;
 
 export function defineTable<Item extends { id: string }>(
@@ -26,7 +32,6 @@ export function defineTable<Item extends { id: string }>(
   kinds: Record<keyof Item & string, ColumnKind>,
 ): Table<Item> {
   const fields = Object.keys(kinds) as (keyof Item & string)[];
-  const converted = fields.filter((field) => kinds[field] !== 'plain');
   const columns = fields.map((field) => `"${field}"`);
   const cells = fields.map((_, index) => `value ->> ${index}`);
   // "WHERE true" keeps SQLite from reading the upsert's ON as a join.
@@ -37,13 +42,13 @@ export function defineTable<Item extends { id: string }>(
   const toRow = (item: Item): unknown[] =>
     fields.map((field) => (kinds[field] === 'decimal' && item[field] !== null ? String(item[field]) : item[field]));
 
-  function toItem(row: Record<string, unknown>): Item {
-    for (const field of converted) {
-      if (row[field] !== null) {
-        row[field] = kinds[field] === 'flag' ? row[field] === 1 : Number(row[field]);
-      }
-    }
-    return row as Item;
+  function toItem({ row }: { row: string }): Item {
+    const values: SqlValue[] = JSON.parse(row);
+    const item: Record<string, unknown> = {};
+    fields.forEach((field, index) => {
+      item[field] = values[index] === null ? null : READERS[kinds[field]](values[index]);
+    });
+    return item as Item;
   }
 
   async function writeRows(sql: Sql, statement: string, items: readonly Item[], onBatch?: (rows: number) => void) {
@@ -54,8 +59,11 @@ export function defineTable<Item extends { id: string }>(
     }
   }
 
+  // A row leaves SQLite as one text, since each value that crosses to JavaScript has a price.
   const select: Table<Item>['select'] = async (sql, clause = '', params) =>
-    (await sql.all<Record<string, unknown>>(`SELECT ${columns} FROM ${table} ${clause}`, params)).map(toItem);
+    (await sql.all<{ row: string }>(`SELECT json_array(${columns}) AS row FROM ${table} ${clause}`, params)).map(
+      toItem,
+    );
 
   const first: Table<Item>['first'] = async (sql, clause, params) =>
     (await select(sql, `${clause} LIMIT 1`, params))[0] ?? null;

@@ -1,4 +1,4 @@
-import { type FC, type ReactNode, useState } from 'react';
+import { type FC, type ReactNode, useDeferredValue, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
@@ -12,9 +12,6 @@ interface Props {
   onSwipe: (step: number) => void;
   maxHeight?: number;
 }
-
-/** For screen readers and keyboards alike. */
-const OUT_OF_REACH = { 'aria-hidden': true, inert: true };
 
 /** A page that is still wanted stays in its slot, already drawn; a new one takes over a slot that has come free. */
 function useSlots(pages: string[]): string[] {
@@ -33,6 +30,8 @@ const Pager: FC<Props> = ({ pages, renderPage, onSwipe, maxHeight }) => {
   const [width, onLayout] = useMeasuredWidth();
   const { gesture, slideStyle, restingPlace, isSwiping } = useSwipe(width, onSwipe);
   const slots = useSlots(pages);
+  // Closing a page to the keyboard restyles all of it, which can wait until the turn is shown.
+  const focusablePage = useDeferredValue(pages[1]);
 
   return (
     <GestureDetector gesture={gesture} touchAction="pan-y">
@@ -42,7 +41,8 @@ const Pager: FC<Props> = ({ pages, renderPage, onSwipe, maxHeight }) => {
           return (
             <Animated.View
               key={slot}
-              {...(offset !== 0 && OUT_OF_REACH)}
+              aria-hidden={offset !== 0}
+              {...{ inert: page !== focusablePage }}
               style={[styles.page, { left: `${(restingPlace + offset) * 100}%` }, slideStyle]}
             >
               {renderPage(page, isSwiping)}
