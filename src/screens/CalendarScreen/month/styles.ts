@@ -18,7 +18,7 @@ export const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'center',
-    columnGap: 14,
+    columnGap: 10,
     paddingHorizontal: spacing.small,
     paddingTop: spacing.tight,
   },
