@@ -121,3 +121,10 @@ test('a typed distance may name its own unit', async () => {
     'ambiguousNumber 5',
   ]);
 });
+
+test('a typed workout without a status is planned when its date lies ahead', async () => {
+  expect(await outlineOf(typedWorkouts('2027-03-23,Running,30,,,', '2027-03-24,Running,30,,,'))).toEqual([
+    '2027-03-23 running 30',
+    '2027-03-24 running 30 planned',
+  ]);
+});

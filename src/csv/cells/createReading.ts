@@ -1,3 +1,4 @@
+import { type Day, type Moment, todayAt } from '../../dates';
 import { type DecimalMark, readNumber } from '../../utils/readNumber';
 import type { DistanceUnit } from '../../utils/distance';
 import type { ByColumn, Column, CsvTable } from '../table/types';
@@ -10,6 +11,7 @@ import type { Answers, DateOrder, Questions } from './types';
 export interface Reading {
   table: CsvTable;
   zone: string;
+  today: Day;
   /** Fills up as answers are used, so that the preview asks only what mattered. */
   questions: Questions;
   distanceUnit(): DistanceUnit;
@@ -35,7 +37,7 @@ function settleDecimalMark(texts: readonly string[]): DecimalMark | null {
   return marks.length === 1 ? marks[0] : null;
 }
 
-export function createReading(table: CsvTable, zone: string, answers: Answers): Reading {
+export function createReading(table: CsvTable, moment: Moment, answers: Answers): Reading {
   const questions: Questions = {};
   const textsOf = (column: Column): string[] => table.rows.flatMap(({ cells }) => cells[column]?.trim() || []);
   let order: DateOrder | undefined;
@@ -58,7 +60,8 @@ export function createReading(table: CsvTable, zone: string, answers: Answers): 
 
   return {
     table,
-    zone,
+    zone: moment.zone,
+    today: todayAt(moment),
     questions,
     distanceUnit() {
       questions.distanceUnit = true;

@@ -5,6 +5,7 @@ import { toKm } from '../../utils/distance';
 import { readNumber } from '../../utils/readNumber';
 import { dateTimeField } from '../../validation/fields';
 import { problem } from '../../validation/problems';
+import { statusFor } from '../../workouts/rules';
 import type { Workout } from '../../workouts/types';
 import type { RowReader } from '../cells/RowReader';
 import { rowProblem } from '../faults';
@@ -97,7 +98,7 @@ const workouts: WorkoutFormat = {
   signs: WORKOUT_COLUMNS.required.type,
   read(row) {
     const { date, startTime } = row.start('date');
-    const status = nameKey(row.text('status')) || 'done';
+    const status = nameKey(row.text('status')) || statusFor(date, row.reading.today);
     return {
       id: readId(row),
       date,

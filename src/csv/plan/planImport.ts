@@ -10,7 +10,7 @@ import { planWorkouts } from './planWorkouts';
 /** Reads every row and holds it against what is stored. It writes nothing. */
 export async function planImport(core: Core, sql: Sql, file: ImportFile, answers: Answers): Promise<ImportPlan> {
   const { format } = file;
-  const reading = createReading(file, core.services.readClock().zone, answers);
+  const reading = createReading(file, core.services.readClock(), answers);
   const plan: ImportPlan = {
     file,
     answers,
