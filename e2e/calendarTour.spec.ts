@@ -31,7 +31,6 @@ tour('a full calendar', async (app) => {
   await app.button(t('calendar.logUsualNight')).click();
   await app.button(t('common.undo')).click({ trial: true });
   await app.inspect('month-workouts');
-  await app.button(t('common.dismiss')).click();
   await app.control('radio', t('calendar.combined')).click();
   await app.button(/2027/).click();
   await app.inspect('jump');
