@@ -1,6 +1,6 @@
 import { shallow } from 'zustand/vanilla/shallow';
 import { activityTypeTable } from '../activities/storage';
-import type { Table } from '../database/defineTable';
+import { type Table, WITH_IDS } from '../database/defineTable';
 import type { Sql, Undo } from '../database/types';
 import { indicatorTable, indicatorValueTable } from '../indicators/storage';
 import { sleepTable } from '../sleep/storage';
@@ -8,7 +8,6 @@ import type { Core } from '../startup/types';
 import { indexBy, sumBy } from '../utils/collections';
 import { workoutTable } from '../workouts/storage';
 import { planImport } from './plan/planImport';
-import { WITH_IDS } from './plan/planning';
 import type { Additions, ImportPlan } from './types';
 
 const TYPE_IS_UNUSED = `AND NOT EXISTS (SELECT 1 FROM Workout WHERE activityTypeId = ActivityType.id)

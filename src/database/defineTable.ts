@@ -25,6 +25,9 @@ const READERS: Record<ColumnKind, (stored: SqlValue) => unknown> = {
   decimal: Number,
 };
 
+/** A clause whose one parameter is a JSON list of ids. */
+export const WITH_IDS = 'WHERE id IN (SELECT ids.value FROM json_each(?) AS ids)';
+
 const ROWS_PER_STATEMENT = 5000;
 
 export function defineTable<Item extends { id: string }>(
@@ -79,9 +82,7 @@ export function defineTable<Item extends { id: string }>(
     insert: (sql, items, onBatch) => writeRows(sql, insert, items, onBatch),
     save: (sql, items) => writeRows(sql, upsert, items),
     async remove(sql, ids) {
-      await sql.run(`DELETE FROM ${table} WHERE id IN (SELECT ids.value FROM json_each(?) AS ids)`, [
-        JSON.stringify(ids),
-      ]);
+      await sql.run(`DELETE FROM ${table} ${WITH_IDS}`, [JSON.stringify(ids)]);
     },
   };
 }

@@ -11,6 +11,7 @@ export * from './useExportBackup';
 export * from './useFirst';
 export * from './useImportHistory';
 export * from './useIndicators';
+export * from './useLongWrite';
 export * from './useMeasuredWidth';
 export * from './useModalLayer';
 export * from './useNotificationTrouble';

@@ -1,4 +1,4 @@
-import type { Table } from '../../database/defineTable';
+import { type Table, WITH_IDS } from '../../database/defineTable';
 import type { Sql } from '../../database/types';
 import type { Day, DayRange } from '../../dates';
 import type { Core } from '../../startup/types';
@@ -70,9 +70,6 @@ export async function readTakenIds<Stored extends { id: string }>(
   const stored = await table.select(sql, WITH_IDS, [JSON.stringify(ids)]);
   return new Set(stored.map(({ id }) => id));
 }
-
-/** A clause whose one parameter is a JSON list of ids. */
-export const WITH_IDS = 'WHERE id IN (SELECT ids.value FROM json_each(?) AS ids)';
 
 /** Tells whether a row's key is new. A row whose key is stored, or was an earlier row's, is listed as skipped. */
 export function createTwinCheck(plan: ImportPlan, stored: ReadonlySet<string>): (row: number, key: string) => boolean {

@@ -1,7 +1,8 @@
-import type { FC } from 'react';
+import { type FC, useContext } from 'react';
 import type { CalendarMode, CalendarView } from '../../calendar/types';
 import { type Day, periodRange, shiftPeriod } from '../../dates';
 import DayPage from './day/DayPage';
+import { InView } from './inView';
 import Legend from './month/Legend';
 import MonthPage from './month/MonthPage';
 import WeekdayNames from './month/WeekdayNames';
@@ -24,6 +25,7 @@ const TALLEST_MONTH: Record<Room, number> = { narrow: 440, regular: 470, wide: 6
 
 /** The period in view, with the one before and the one after ready to be swiped in. */
 const PeriodView: FC<Props> = ({ view, day, mode, context, onChange }) => {
+  const isScreenInView = useContext(InView);
   const Page = PAGES[view];
   const { from } = periodRange(view, day, context.format.weekStart);
   return (
@@ -38,7 +40,7 @@ const PeriodView: FC<Props> = ({ view, day, mode, context, onChange }) => {
             start={start}
             mode={mode}
             context={context}
-            isInView={start === from}
+            isInView={isScreenInView && start === from}
             // A month takes too long to draw once a swipe has begun.
             isDrawn={view === 'month' || start === from || isSwiping}
           />

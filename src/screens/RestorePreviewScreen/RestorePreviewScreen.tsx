@@ -22,7 +22,7 @@ import { useRestoreRun } from './useRestoreRun';
 const RestorePreviewScreen: FC = () => {
   const { t } = useLocale();
   const describeMoment = useDescribeMoment();
-  const { backup, phase, progress, restore } = useRestoreRun();
+  const { backup, hasFailed, progress, restore } = useRestoreRun();
   const present = useStoredData(['recordCounts'], countStoredRecords);
   if (!backup || !present) {
     return <Screen />;
@@ -48,8 +48,8 @@ const RestorePreviewScreen: FC = () => {
         <Consequences isReplacing={isReplacing} />
       </ScrollContent>
       <Footer>
-        {phase === 'failed' && <ErrorMessage message={t('restore.failed')} />}
-        {phase === 'asking' || phase === 'failed' ? (
+        {hasFailed && <ErrorMessage message={t('restore.failed')} />}
+        {progress === null ? (
           <Button
             testID="dialog-confirm"
             kind={isReplacing ? 'destructive' : 'primary'}

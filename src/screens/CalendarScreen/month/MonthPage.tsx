@@ -1,4 +1,4 @@
-import { memo, useContext, useDeferredValue } from 'react';
+import { memo, useDeferredValue } from 'react';
 import { gridRange, monthOfGrid } from '../../../calendar/monthGrid';
 import { InView } from '../inView';
 import type { PageProps } from '../types';
@@ -6,7 +6,6 @@ import { useCalendarDays } from '../useCalendarDays';
 import MonthGrid from './MonthGrid';
 
 const MonthPage = ({ start, mode, context, isInView }: PageProps) => {
-  const isScreenInView = useContext(InView);
   const days = useCalendarDays(gridRange(start, context.format.weekStart), mode);
   // What cannot be seen is drawn when React has time, so that it never holds up the month in view.
   const unhurried = { days: useDeferredValue(days), mode: useDeferredValue(mode), context: useDeferredValue(context) };
@@ -14,7 +13,7 @@ const MonthPage = ({ start, mode, context, isInView }: PageProps) => {
 
   return (
     shown.days && (
-      <InView value={isScreenInView && isInView && monthOfGrid(shown.days).from === start}>
+      <InView value={isInView && monthOfGrid(shown.days).from === start}>
         <MonthGrid days={shown.days} mode={shown.mode} context={shown.context} />
       </InView>
     )

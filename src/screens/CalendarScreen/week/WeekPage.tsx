@@ -1,4 +1,4 @@
-import { memo, useContext } from 'react';
+import { memo } from 'react';
 import { Text, View } from 'react-native';
 import { axisFor, axisTimes } from '../../../calendar/nightAxis';
 import { splitAtStreaks } from '../../../calendar/streakRuns';
@@ -13,7 +13,6 @@ import WeekRow from './WeekRow';
 import WeekTotals from './WeekTotals';
 
 const WeekPage = ({ start, mode, context, isInView, isDrawn }: PageProps) => {
-  const isScreenInView = useContext(InView);
   const days = useCalendarDays(weekRange(start, context.format.weekStart), mode);
   if (!days || !isDrawn) {
     return null;
@@ -32,7 +31,7 @@ const WeekPage = ({ start, mode, context, isInView, isDrawn }: PageProps) => {
             </Text>
           ))}
       </View>
-      <InView value={isScreenInView && isInView && days[0].date === start}>
+      <InView value={isInView && days[0].date === start}>
         {splitAtStreaks(days, (day) => day.isInBadStreak).map(({ items, isStreak }, run) => (
           <View key={run}>
             {items.map((day, place) => (
