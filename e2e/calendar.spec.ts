@@ -128,3 +128,13 @@ test('a covered calendar has no handles, and the report on this month moves on w
   await app.returnToForeground();
   await expect(app.button('April 2027')).toBeVisible();
 });
+
+test('a covered Day view and a covered report have no handles either', async ({ app, page }) => {
+  await app.open('/day/today');
+  await app.tab('Reports').click();
+  await expect(page.getByTestId('report-sessions')).toBeVisible();
+  await expect(page.getByTestId(/^day-/)).toHaveCount(0);
+  await app.tab('Calendar').click();
+  await expect(page.getByTestId(/^day-/)).toHaveCount(7);
+  await expect(page.getByTestId(/^report-/)).toHaveCount(0);
+});

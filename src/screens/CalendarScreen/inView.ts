@@ -1,7 +1,7 @@
 import { createContext } from 'react';
 
 /**
- * False inside a page that waits beside the one in view: it carries no handles and takes no drop. It is a context so
- * that turning a page redraws only those two things.
+ * False on a covered screen, and in a page that waits beside the one in view: neither carries handles or takes a drop.
+ * It is a context so that turning a page redraws only those two things.
  */
 export const InView = createContext(true);

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { FC } from 'react';
 import { View } from 'react-native';
 import { Button, EmptyState, PeriodHeader, Screen, ScrollContent, SegmentedControl } from '../../components';
@@ -15,6 +16,7 @@ const UNITS = ['month', 'year'] as const;
 const ReportsScreen: FC<TabProps<'Reports'>> = ({ navigation, route }) => {
   const { t } = useLocale();
   const { period, setPeriod, report } = useReport(route.params);
+  const isFocused = useIsFocused();
   const { unit, day } = period;
 
   return (
@@ -30,7 +32,7 @@ const ReportsScreen: FC<TabProps<'Reports'>> = ({ navigation, route }) => {
       </View>
       {report && (
         <ScrollContent key={report.unit}>
-          <FigureTiles report={report} isInView={report.unit === unit && isWithin(day, report.range)} />
+          <FigureTiles report={report} isInView={isFocused && report.unit === unit && isWithin(day, report.range)} />
           {hasAnyFigure(report.figures) ? (
             <ReportCards report={report} onOpen={setPeriod} />
           ) : (

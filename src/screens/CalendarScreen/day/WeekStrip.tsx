@@ -1,4 +1,4 @@
-import type { FC } from 'react';
+import { type FC, useContext } from 'react';
 import { Text, View } from 'react-native';
 import { describeDay } from '../../../calendar/describeDay';
 import type { CalendarDay } from '../../../calendar/types';
@@ -6,6 +6,7 @@ import { Tappable } from '../../../components';
 import { bandColors, COMPACT_FONT_SCALE, typography } from '../../../constants/theme';
 import { type Day, dayOfMonth, listDays, weekRange } from '../../../dates';
 import { bandOf } from '../../../sleep/bands';
+import { InView } from '../inView';
 import DropZone from '../strip/DropZone';
 import type { CalendarContext } from '../types';
 import { useCalendarDays } from '../useCalendarDays';
@@ -20,6 +21,7 @@ const unread = (date: Day): CalendarDay => ({ date, night: null, workouts: [], i
 
 const WeekStrip: FC<Props> = ({ day: chosenDate, context }) => {
   const { format, today } = context;
+  const isInView = useContext(InView);
   const week = weekRange(chosenDate, format.weekStart);
   const dates = listDays(week);
   const days = useCalendarDays(week, 'combined');
@@ -32,7 +34,7 @@ const WeekStrip: FC<Props> = ({ day: chosenDate, context }) => {
         return (
           <Tappable
             key={place}
-            testID={`day-${date}`}
+            testID={isInView ? `day-${date}` : undefined}
             role="radio"
             aria-checked={date === chosenDate}
             aria-label={describeDay(day, context)}
