@@ -1,3 +1,4 @@
+import { forgetImport } from '../csv/lastImport';
 import { dateTimeAt } from '../dates';
 import { defaultSettings, salvageSettings } from '../settings/rules';
 import type { Settings } from '../settings/types';
@@ -47,6 +48,8 @@ export async function restoreBackup(
     }),
   );
 
+  // Its Undo would delete restored records that have the same ids.
+  forgetImport();
   if (backup.source === 'file') {
     await core.backups.recordRestore(backup.exportedAt);
   }
